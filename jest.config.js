@@ -1,0 +1,62 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+// Keeps Node's global fetch: the native module behind expo/fetch is a stub in Jest.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// Stops the Admin SDK from probing for a Google Cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
+process.env.TZ = 'Asia/Kolkata';
+
+const [ignoredPackages, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+// supercluster and kdbush ship only ES modules.
+const transformIgnorePatterns = [
+  ignoredPackages.replace('(?!(', '(?!(supercluster|kdbush|'),
+  ...otherIgnorePatterns,
+];
+
+function createTransform(platform) {
+  const options = {
+    configFile: require.resolve('./mobile/babel.config.js'),
+    caller: { name: 'metro', bundler: 'jest', platform },
+  };
+  return { '\\.[jt]sx?$': ['babel-jest', options] };
+}
+
+function createNodeProject(displayName, testPatterns) {
+  return {
+    displayName,
+    testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
+    transform: createTransform('ios'),
+    transformIgnorePatterns,
+  };
+}
+
+function createAppProject(platform, testPatterns) {
+  return {
+    ...createNodeProject(platform, testPatterns),
+    preset: `jest-expo/${platform}`,
+    transform: createTransform(platform),
+    // Selects the "node" export condition, so packages resolve to their CommonJS builds.
+    testEnvironment: 'node',
+    // Uses WebChannel, as the phone does: the emulator corrupts gRPC Listen frames.
+    moduleNameMapper: {
+      '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js',
+    },
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setupApp.ts',
+      '<rootDir>/test/support/setupWebChannel.ts',
+    ],
+  };
+}
+
+module.exports = {
+  globalSetup: '<rootDir>/test/support/compileStyles.js',
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', ['{domain,mobile,functions,dev}/**/*.test.ts']),
+    createNodeProject('server', ['test/{functions,rules}/**/*.test.ts']),
+    createAppProject('ios', ['test/{acceptance,screens}/**/!(*.android).test.{ts,tsx}']),
+    createAppProject('android', ['test/acceptance/**/*.test.tsx', 'test/**/*.android.test.tsx']),
+  ],
+};

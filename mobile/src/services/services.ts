@@ -1,0 +1,7 @@
+import type { Geocoder } from './geocoder/geocoder';
+import type { NativeViews } from './views/nativeViews';
+
+export interface Services {
+  geocoder: Geocoder;
+  views: NativeViews;
+}
