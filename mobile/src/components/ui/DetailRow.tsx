@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+  /** Adds a divider above the row and emphasises its label. */
+  isTotal?: boolean;
+}
+
+export function DetailRow({ label, value, isTotal = false }: DetailRowProps): ReactElement {
+  const dividerClass = isTotal ? 'border-t pt-2' : '';
+  return (
+    <View accessible className={`flex-row flex-wrap gap-x-4 border-border ${dividerClass}`}>
+      <Text variant={isTotal ? 'label' : 'body'} color={isTotal ? 'foreground' : 'muted'}>
+        {label}
+      </Text>
+      <Text variant="label" className="shrink grow text-right">
+        {value}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const FADE_DURATION_MS = 180;
+const MIN_CAPTION_WIDTH = 160;
+
+function BrokenPhoto(): ReactElement {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="Photo unavailable"
+      className="absolute inset-0 items-center justify-center gap-1 bg-fill"
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      <Icon name="image-outline" color="outline" size={26} />
+      {width >= MIN_CAPTION_WIDTH && (
+        <Text variant="caption" color="muted">
+          Photo unavailable
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface PhotoProps {
+  uri: string | null | undefined;
+  /** Omit it for a decorative photo. */
+  label?: string;
+  /** A smaller, already cached size to show while `uri` loads. */
+  placeholderUri?: string;
+  contentFit?: 'cover' | 'contain';
+  /** Sets the size and radius, such as `aspect-[7/4] rounded-photo`. */
+  className?: string;
+  /** Drawn over the photo. */
+  children?: ReactNode;
+}
+
+export function Photo({
+  uri,
+  label,
+  placeholderUri,
+  contentFit = 'cover',
+  className = '',
+  children,
+}: PhotoProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  // Holds the URI and not a boolean, because FlashList reuses this state for other rows.
+  const [failedUri, setFailedUri] = useState<string>();
+  const backgroundClass = contentFit === 'cover' ? 'bg-fill' : 'bg-transparent';
+
+  return (
+    <View className={`overflow-hidden ${backgroundClass} ${className}`}>
+      {uri && uri !== failedUri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          placeholder={placeholderUri ? { uri: placeholderUri } : undefined}
+          contentFit={contentFit}
+          placeholderContentFit={contentFit}
+          cachePolicy="memory-disk"
+          transition={isMotionReduced ? 0 : FADE_DURATION_MS}
+          accessible={label !== undefined}
+          accessibilityLabel={label ?? ''}
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <BrokenPhoto />
+      )}
+      {children}
+    </View>
+  );
+}

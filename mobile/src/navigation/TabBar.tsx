@@ -1,0 +1,94 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CountBadge, Gradient, Icon, PressableArea, Text, type IconName } from '../components/ui';
+import { TAB_BAR_HEIGHT, useTabBarOffset } from '../components/ui/useTabBarInset';
+
+const TAB_ICONS: Record<string, { active: IconName; inactive: IconName }> = {
+  Listings: { active: 'home', inactive: 'home-outline' },
+  Flatmates: { active: 'people', inactive: 'people-outline' },
+  Map: { active: 'map', inactive: 'map-outline' },
+  Chats: { active: 'chatbubbles', inactive: 'chatbubbles-outline' },
+  Me: { active: 'person', inactive: 'person-outline' },
+};
+
+interface TabProps {
+  name: string;
+  isActive: boolean;
+  badge?: number | string;
+  onPress: () => void;
+}
+
+function Tab({ name, isActive, badge, onPress }: TabProps): ReactElement {
+  const icons = TAB_ICONS[name];
+  if (!icons) throw new Error(`TAB_ICONS has no entry for route name ${name}`);
+  const isMapTab = name === 'Map';
+  const stateColor = isActive ? 'primary' : 'muted';
+  const color = isMapTab ? 'on-gradient' : stateColor;
+
+  return (
+    <PressableArea
+      role="tab"
+      label={badge ? `${name}, ${badge} unread` : name}
+      aria-selected={isActive}
+      // Five labels cannot grow with the font scale, so iOS magnifies one on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
+      onPress={onPress}
+      className="flex-1 items-center justify-center"
+    >
+      {isMapTab && <Gradient className="absolute h-[54px] w-[54px] rounded-full" />}
+      <View>
+        <Icon
+          name={isActive ? icons.active : icons.inactive}
+          color={color}
+          size={isMapTab ? 21 : 24}
+        />
+        {badge !== undefined && <CountBadge count={badge} className="absolute -top-1.5 left-4" />}
+      </View>
+      <Text
+        variant="micro"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
+        {name}
+      </Text>
+    </PressableArea>
+  );
+}
+
+/** Uses hooks, so pass it as `tabBar={(props) => <TabBar {...props} />}`. */
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const bottom = useTabBarOffset();
+
+  function selectTab(route: { key: string; name: string }, isActive: boolean): void {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isActive && !event.defaultPrevented) navigation.navigate(route.name);
+  }
+
+  return (
+    <View
+      role="tablist"
+      className="absolute mx-4 flex-row rounded-full border border-border bg-surface px-1 shadow-floating"
+      style={{ bottom, left: insets.left, right: insets.right, minHeight: TAB_BAR_HEIGHT }}
+    >
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          name={route.name}
+          isActive={index === state.index}
+          badge={descriptors[route.key]?.options.tabBarBadge}
+          onPress={() => selectTab(route, index === state.index)}
+        />
+      ))}
+    </View>
+  );
+}
