@@ -1,0 +1,110 @@
+import { z } from 'zod';
+
+import type { RupeeRange } from '../account/budget';
+import { createEnumSetSchema } from '../enumSet';
+import { computeDistanceKm } from '../geometry/geometry';
+import { localitySchema } from '../geometry/locality';
+import { MAX_RADIUS_KM, MAX_RENT, MIN_RADIUS_KM, MIN_RENT } from '../limits';
+import { AMENITIES, FURNISHINGS, OCCUPANCIES, PROPERTY_TYPES } from '../listings/attributes';
+import { computeListingCost } from '../listings/cost';
+import type { Listing } from '../listings/listing';
+import { createOptionalRupeeSchema } from '../text/rupees';
+import { calendarDateSchema } from '../time/calendarDate';
+
+/** An empty list or a null does not restrict the results. */
+export const listingFiltersSchema = z
+  .object({
+    propertyTypes: createEnumSetSchema(PROPERTY_TYPES),
+    minRent: createOptionalRupeeSchema('Rent', 0, MAX_RENT),
+    maxRent: createOptionalRupeeSchema('Rent', MIN_RENT, MAX_RENT),
+    /** Compares `minRent` and `maxRent` with the rent plus the monthly extras. */
+    includesExtras: z.boolean(),
+    occupancies: createEnumSetSchema(OCCUPANCIES),
+    furnishings: createEnumSetSchema(FURNISHINGS),
+    amenities: createEnumSetSchema(AMENITIES),
+    gender: z.enum(['female', 'male']).nullable(),
+    /** With `gender`, leaves out the listings that are open to anyone. */
+    isGenderExclusive: z.boolean(),
+    availableBy: calendarDateSchema.nullable(),
+  })
+  .refine(({ minRent, maxRent }) => minRent === null || maxRent === null || minRent <= maxRent, {
+    path: ['maxRent'],
+    error: 'Maximum must be at least the minimum',
+  });
+export type ListingFilters = z.infer<typeof listingFiltersSchema>;
+
+export const EMPTY_LISTING_FILTERS: ListingFilters = {
+  propertyTypes: [],
+  minRent: null,
+  maxRent: null,
+  includesExtras: false,
+  occupancies: [],
+  furnishings: [],
+  amenities: [],
+  gender: null,
+  isGenderExclusive: false,
+  availableBy: null,
+};
+
+export const radiusKmSchema = z.int().min(MIN_RADIUS_KM).max(MAX_RADIUS_KM);
+
+export const listingSearchSchema = z.object({
+  center: localitySchema,
+  radiusKm: radiusKmSchema,
+  filters: listingFiltersSchema,
+});
+export type ListingSearch = z.infer<typeof listingSearchSchema>;
+
+function matchesSelection<Value>(value: Value, selectedValues: Value[]): boolean {
+  return selectedValues.length === 0 || selectedValues.includes(value);
+}
+
+function matchesBudget(
+  listing: Listing,
+  { minRent, maxRent, includesExtras }: ListingFilters,
+): boolean {
+  const amount = includesExtras ? computeListingCost(listing).monthlyTotal : listing.rent;
+  return amount >= (minRent ?? 0) && amount <= (maxRent ?? Infinity);
+}
+
+function matchesGender(
+  { preferredGender }: Listing,
+  { gender, isGenderExclusive }: ListingFilters,
+): boolean {
+  if (gender === null || preferredGender === gender) return true;
+  return preferredGender === 'any' && !isGenderExclusive;
+}
+
+export function matchesListingFilters(listing: Listing, filters: ListingFilters): boolean {
+  return (
+    matchesSelection(listing.propertyType, filters.propertyTypes) &&
+    matchesSelection(listing.occupancy, filters.occupancies) &&
+    matchesSelection(listing.furnishing, filters.furnishings) &&
+    filters.amenities.every((amenity) => listing.amenities.includes(amenity)) &&
+    matchesBudget(listing, filters) &&
+    matchesGender(listing, filters) &&
+    (filters.availableBy === null || listing.availableFrom <= filters.availableBy)
+  );
+}
+
+/** The predicate behind both the Listings tab and the server's search alerts. */
+export function matchesListingSearch(
+  listing: Listing,
+  { center, radiusKm, filters }: ListingSearch,
+): boolean {
+  return (
+    listing.status === 'active' &&
+    computeDistanceKm(center, listing) <= radiusKm &&
+    matchesListingFilters(listing, filters)
+  );
+}
+
+/** The range of `rent` that contains every listing that can match `filters`. */
+export function getCandidateRentRange({
+  minRent,
+  maxRent,
+  includesExtras,
+}: ListingFilters): RupeeRange {
+  // Extras can lift a rent that is under `minRent` into the budget.
+  return { min: includesExtras ? MIN_RENT : (minRent ?? MIN_RENT), max: maxRent ?? MAX_RENT };
+}

@@ -1,0 +1,20 @@
+/** Zero-width and direction marks, which come with text pasted from contacts and chat apps. */
+const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+/** The digits of nine Indic scripts. In each script, the code point of zero ends in 0x6. */
+const INDIC_DIGITS = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
+
+/** Prepares text for a parser or a pattern match. The result is never stored as the user's text. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(INDIC_DIGITS, (digit) => String((digit.charCodeAt(0) % 16) - 6))
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+/** Removes outer white space. Text with no visible character becomes empty. */
+export function trimText(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '').trim() === '' ? '' : text.trim();
+}
