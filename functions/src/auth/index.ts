@@ -1,0 +1,5 @@
+import type { FunctionExports, ServerContext } from '../core/context';
+
+export function createAuthFunctions(context: ServerContext): FunctionExports {
+  return {};
+}
