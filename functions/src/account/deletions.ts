@@ -1,0 +1,25 @@
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+/** The document also holds `deletedAt`, and exists from the deletion until the purge. */
+export const deletionSchema = z.object({
+  /** Null when the Auth user was removed outside the app. */
+  contactHash: z.string().nullable(),
+  /** The newest account that was created with the same contact. */
+  successorId: z.string().nullable(),
+  /** False until every step of `finishDeletion` has succeeded. */
+  isFinished: z.boolean(),
+});
+export type Deletion = z.infer<typeof deletionSchema>;
+
+export function getDeletionRef(firestore: Firestore, userId: string): DocumentReference {
+  return firestore.collection('deletions').doc(userId);
+}
+
+/** Holds a suspension while its contact has no account. The next sign-in moves it to the profile. */
+export function getSuspendedContactRef(
+  firestore: Firestore,
+  contactHash: string,
+): DocumentReference {
+  return firestore.collection('suspendedContacts').doc(contactHash);
+}
