@@ -1,0 +1,37 @@
+import { getListingLocationPath, getListingPath, type CallableInput } from '@barsati/domain';
+
+import type { ServerContext } from '../core/context';
+import { preparePhotoClaims, writePhotoClaims } from '../photos/photoClaims';
+import { removePhotoIfUnused } from '../photos/removePhotos';
+import { LISTINGS } from '../posts/postCollections';
+import { findOwnedPost } from '../posts/postGuards';
+import { getTombstoneRef } from './tombstones';
+
+export async function deleteListing(
+  context: ServerContext,
+  userId: string,
+  { listingId }: CallableInput<'deleteListing'>,
+): Promise<void> {
+  const { firestore } = context;
+  const listingRef = firestore.doc(getListingPath(listingId));
+
+  const releasedKeys = await firestore.runTransaction(async (transaction) => {
+    const listing = await findOwnedPost(transaction, LISTINGS, listingRef, userId);
+    if (listing === null) return [];
+    const claims = await preparePhotoClaims(context, transaction, {
+      userId,
+      documentPath: listingRef.path,
+      previousKeys: listing.photos,
+      nextKeys: [],
+    });
+
+    writePhotoClaims(context, transaction, claims);
+    transaction.delete(firestore.doc(getListingLocationPath(listingId)));
+    transaction.delete(listingRef);
+    transaction.set(getTombstoneRef(firestore, listingId), { ownerId: userId });
+    return listing.photos;
+  });
+
+  // After an interruption here, removeUnusedUploads collects the released photos.
+  await Promise.all(releasedKeys.map((photoKey) => removePhotoIfUnused(context, photoKey)));
+}

@@ -1,0 +1,35 @@
+import { canOwnerChangeListingStatus, getListingPath, type CallableInput } from '@barsati/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+
+import type { ServerContext } from '../core/context';
+import { RefusalError } from '../core/refusal';
+import { LISTINGS } from '../posts/postCollections';
+import { buildStatusFields } from '../posts/postFields';
+import { authorizeActivation, getEditablePost } from '../posts/postGuards';
+
+export async function setListingStatus(
+  context: ServerContext,
+  userId: string,
+  { listingId, status }: CallableInput<'setListingStatus'>,
+): Promise<void> {
+  const currentTime = context.getCurrentTime();
+  const listingRef = context.firestore.doc(getListingPath(listingId));
+
+  await context.firestore.runTransaction(async (transaction) => {
+    const listing = await getEditablePost(transaction, LISTINGS, listingRef, userId);
+    if (listing.status === status) return;
+    if (!canOwnerChangeListingStatus(listing.status, status)) {
+      throw new RefusalError(
+        'not_allowed',
+        `status cannot change from ${listing.status} to ${status}`,
+      );
+    }
+    const isReopening = status === 'active';
+    if (isReopening) await authorizeActivation(context, transaction, LISTINGS, userId);
+
+    transaction.update(listingRef, {
+      ...buildStatusFields(listing, status, currentTime),
+      ...(isReopening && { confirmedAt: Timestamp.fromMillis(currentTime) }),
+    });
+  });
+}

@@ -1,0 +1,37 @@
+import { DAY_MS, PHOTO_SIZES, photoKeySchema, PURGE_DELAY_DAYS, SECOND_MS } from '@barsati/domain';
+import type { Request } from 'firebase-functions/https';
+import { z } from 'zod';
+
+import type { ServerContext } from '../core/context';
+import type { HttpResponse } from '../core/httpFunctions';
+import { RefusalError } from '../core/refusal';
+
+/** Cached copies of a deleted account's photos expire by the time of its purge. */
+const CACHE_LIFETIME_SECONDS = (PURGE_DELAY_DAYS * DAY_MS) / SECOND_MS;
+
+const photoRequestSchema = z.object({
+  photoKey: photoKeySchema,
+  size: z.enum(PHOTO_SIZES).default('full'),
+});
+
+/** `GET /{photoKey}?size=`. It needs no sign-in, because link previews load the cover photo. */
+export async function getPhoto(
+  { mediaStore }: ServerContext,
+  { path, query }: Request,
+): Promise<HttpResponse> {
+  const { data } = photoRequestSchema.safeParse({ photoKey: path.slice(1), size: query.size });
+  if (data === undefined) {
+    throw new RefusalError('invalid_input', `Expected /{photoKey}?size=${PHOTO_SIZES.join('|')}`);
+  }
+
+  const image = await mediaStore.download(data.photoKey, data.size);
+  if (image === null) return { status: 404, headers: { 'Cache-Control': 'no-store' } };
+  return {
+    status: 200,
+    headers: {
+      'Content-Type': 'image/jpeg',
+      'Cache-Control': `public, max-age=${CACHE_LIFETIME_SECONDS}, immutable`,
+    },
+    body: image,
+  };
+}
