@@ -34,3 +34,5 @@ export * from './text/rupees';
 export * from './time/calendarDate';
 export * from './time/durations';
 export * from './time/instant';
+export * from './listings/rentGuide';
+export * from './moderation/scamSignals';
