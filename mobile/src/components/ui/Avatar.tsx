@@ -9,7 +9,10 @@ import { Icon } from './Icon';
 const TINTS = ['indigo', 'peach', 'pink', 'teal', 'amber', 'sky'] as const;
 
 function getTint(name: string): (typeof TINTS)[number] {
-  const hash = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const hash = Array.from(name).reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 1009,
+    0,
+  );
   return TINTS[hash % TINTS.length] ?? TINTS[0];
 }
 

@@ -45,7 +45,6 @@ export function SwitchRow({
         </View>
       </Pressable>
       <Switch
-        aria-label={label}
         accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
