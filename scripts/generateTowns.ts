@@ -49,9 +49,10 @@ function readTowns(): Town[] {
     .map(({ name, admin1, admin2, lat, lng }) => ({
       name: removeDiacritics(name),
       state: regionNames.get(`IN.${admin1}`) ?? '',
-      district: regionNames.get(`IN.${admin1}.${admin2}`)?.replace(/ district$/i, '') ?? '',
-      lat,
-      lng,
+      district:
+        regionNames.get(`IN.${admin1}.${admin2}`)?.replace(/^district | district$/i, '') ?? '',
+      lat: Number(lat),
+      lng: Number(lng),
     }))
     .filter(({ name, state }) => state !== '' && TOWN_NAME_PATTERN.test(name));
 }

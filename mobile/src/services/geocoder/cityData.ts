@@ -9,7 +9,8 @@ export type CityEntry = City & NamedEntry;
 
 function parseCityRow(row: string, tableState = ''): CityEntry {
   const { name, aliases, lat, lng, state = tableState } = parseRow(row);
-  return { name, aliases, lat, lng, state };
+  const [unqualifiedName = name] = name.split(' (');
+  return { name, aliases: unqualifiedName === name ? aliases : [unqualifiedName], lat, lng, state };
 }
 
 export function toCity({ name, state, lat, lng }: CityEntry): City {

@@ -15,19 +15,14 @@ const MAX_RESULT_COUNT = 20;
 /** Leaves room for other cities below a long list from the current one. */
 const MAX_RESULT_COUNT_PER_TABLE = 15;
 const SUGGESTION_RADIUS_KM = 8;
-const NEARBY_CITY_PENALTY = 0.3;
+const NEARBY_CITY_PENALTY = 0.45;
 const DISTANT_CITY_PENALTY = 0.6;
 /** Below this score, a match in another city shares too little with the query to be listed. */
 const MIN_OTHER_CITY_SCORE = 1.05;
+/** Keeps a name that includes its city, such as IIT Bombay, only when the query is that name. */
+const MIN_WHOLE_QUERY_SCORE = 1.4;
 /** Ranks "Mysore Road" in the current city above a road of Mysuru. */
 const ADDRESS_PENALTY = 0.05;
-
-function penalizeMatches(
-  matches: LocalityMatch[],
-  getPenalty: (entry: LocalityEntry) => number,
-): LocalityMatch[] {
-  return matches.map(({ entry, score }) => ({ entry, score: score - getPenalty(entry) }));
-}
 
 function removeDuplicates(entries: LocalityEntry[]): LocalityEntry[] {
   return [...new Map(entries.map((entry) => [`${entry.name},${entry.city}`, entry])).values()];
@@ -68,37 +63,50 @@ export function createLocalitySearch(cityIndex: NameIndex<CityEntry>): LocalityS
 
   function findMatchesElsewhere(query: Phrase, cityName: string): LocalityMatch[] {
     const nearbyCityNames = getNearbyTables(cityName).map((table) => table.city);
-    const matches = [
-      ...cityIndex
-        .findMatches(query)
-        .map(({ entry, score }) => ({ entry: toLocalityEntry(entry), score })),
-      ...nationalIndex.findMatches(query).filter(({ entry }) => entry.city !== nearbyCityNames[0]),
-    ].filter(({ score }) => score >= MIN_OTHER_CITY_SCORE);
-    return penalizeMatches(matches, ({ city }) =>
-      city === cityName || nearbyCityNames.includes(city)
-        ? NEARBY_CITY_PENALTY
-        : DISTANT_CITY_PENALTY,
-    );
+    const cityMatches = cityIndex
+      .findMatches(query)
+      .map(({ entry, score }) => ({ entry: toLocalityEntry(entry), score }));
+    const localityMatches = nationalIndex
+      .findMatches(query)
+      .filter(({ entry }) => entry.city !== nearbyCityNames[0]);
+
+    return [...cityMatches, ...localityMatches].flatMap(({ entry, score }) => {
+      if (entry.city === cityName) return { entry, score };
+      if (score < MIN_OTHER_CITY_SCORE) return [];
+      const isNearby = nearbyCityNames.includes(entry.city);
+      return { entry, score: score - (isNearby ? NEARBY_CITY_PENALTY : DISTANT_CITY_PENALTY) };
+    });
   }
 
-  /** Searches the city that the query names, and offers that city when no locality matches. */
-  function findAddressMatches(query: string): LocalityMatch[] {
+  function findMatchesEverywhere(query: string, cityName: string): LocalityMatch[] {
+    const phrase = parsePhrase(query);
+    return [...findMatchesInCity(phrase, cityName), ...findMatchesElsewhere(phrase, cityName)];
+  }
+
+  function findMatches(query: string, cityName: string): LocalityMatch[] {
     const address = splitAddress(query);
-    if (!address) return [];
-    const entry = toLocalityEntry(address.city);
-    if (address.localityText === '') return [{ entry, score: Infinity }];
-    const matches = findMatchesInCity(parsePhrase(address.localityText), address.city.name);
-    return [...penalizeMatches(matches, () => ADDRESS_PENALTY), { entry, score: 0 }];
+    if (!address) return findMatchesEverywhere(query, cityName);
+
+    const { city, localityText, isCityTrailing } = address;
+    const addressMatches = findMatchesInCity(parsePhrase(localityText), city.name).map(
+      ({ entry, score }) => ({ entry, score: score - ADDRESS_PENALTY }),
+    );
+    // A trailing city replaces the current one, unless it is all that matches: Gandhinagar is
+    // also a locality of Bengaluru.
+    const wholeQueryMatches =
+      isCityTrailing && addressMatches.length > 0
+        ? findMatchesEverywhere(query, city.name).filter(
+            ({ score }) => score >= MIN_WHOLE_QUERY_SCORE,
+          )
+        : findMatchesEverywhere(query, cityName);
+    return [...wholeQueryMatches, ...addressMatches, { entry: toLocalityEntry(city), score: 0 }];
   }
 
   return (query, cityName) => {
-    if (query.trim() === '') return listMainLocalities(cityName).slice(0, MAX_RESULT_COUNT);
-    const phrase = parsePhrase(query);
-    const entries = rankEntries([
-      ...findMatchesInCity(phrase, cityName),
-      ...findAddressMatches(query),
-      ...findMatchesElsewhere(phrase, cityName),
-    ]);
-    return removeDuplicates(entries).slice(0, MAX_RESULT_COUNT);
+    const entries =
+      query.trim() === ''
+        ? listMainLocalities(cityName)
+        : removeDuplicates(rankEntries(findMatches(query, cityName)));
+    return entries.slice(0, MAX_RESULT_COUNT);
   };
 }

@@ -58,7 +58,10 @@ function findPrefixTerms(terms: TermMap, key: string, similarity: number): TermM
   const termMatches: TermMatch[] = [];
   terms.atPrefix(key).forEach((term, postings) => {
     const extendsNumber = endsWithDigit && isDigit(term.charAt(key.length));
-    if (term !== key && !extendsNumber) termMatches.push({ postings, similarity });
+    if (term === key || extendsNumber) return;
+    // A prefix completes one word: "dwarka" must not cover the number of "Dwarka Sector 1".
+    const completions = postings.filter(({ nameSpan }) => key.length > nameSpan.lastWordOffset);
+    termMatches.push({ postings: completions, similarity });
   });
   return termMatches;
 }
@@ -103,13 +106,14 @@ export function createNameIndex<Entry extends NamedEntry>(entries: Entry[]): Nam
     ];
   }
 
-  function findFoldedTerms({ key, startIndex, isDistinctive, isTrailing }: Span): TermMatch[] {
+  function findFoldedTerms({ key, position, isDistinctive, isTrailing }: Span): TermMatch[] {
     // Inside an address, a number that no matching word precedes is a flat or a house number.
-    const isWholeQuery = startIndex === 0 && isTrailing;
+    const isWholeQuery = position === 0 && isTrailing;
     if (isNumber(key) && !isWholeQuery) return [];
+    const isPrefix = isWholeQuery || (isTrailing && isDistinctive);
     return [
       ...findExactTerms(foldedTerms, key, FOLDED_SIMILARITY.exact),
-      ...(isTrailing ? findPrefixTerms(foldedTerms, key, FOLDED_SIMILARITY.prefix) : []),
+      ...(isPrefix ? findPrefixTerms(foldedTerms, key, FOLDED_SIMILARITY.prefix) : []),
       ...(isDistinctive ? getFuzzyTerms(key) : []),
     ];
   }

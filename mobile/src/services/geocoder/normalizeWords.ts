@@ -76,7 +76,8 @@ export function normalizeWords(words: string[]): string[] {
     } else {
       normalizedWords.push(isNumber(word) ? word.replace(/^0+(?=\d)|\D/g, '') : word);
     }
-    followsOrdinal = isNumber(word) && !isDigit(word.slice(-1));
+    // In a two-word text, a plain number is an ordinal too: "62 sector".
+    followsOrdinal = isNumber(word) && (!isDigit(word.slice(-1)) || expandedWords.length === 2);
   }
   return normalizedWords;
 }

@@ -13,7 +13,10 @@ export interface Span {
   key: string;
   /** Bit n is set when the span includes word n. */
   wordMask: number;
-  startIndex: number;
+  /** The index in `key` at which the span's last word starts. */
+  lastWordOffset: number;
+  /** The share of the phrase's weight that precedes the span, from 0 to 1. */
+  position: number;
   /** The span's share of the phrase's weight, from 0 to 1. */
   coverage: number;
   /** False when the span has only generic words, such as "main road". */
@@ -31,6 +34,7 @@ export interface Phrase {
 }
 
 const MAX_SPAN_WORD_COUNT = 4;
+const NUMBER_WEIGHT = 1.5;
 const GENERIC_WORD_WEIGHT = 0.15;
 const GENERIC_WORDS = new Set(
   `and apartment apartments area avenue bagh bazar behind block campus chowk circle city college
@@ -43,8 +47,8 @@ const GENERIC_WORDS = new Set(
 const getFoldedWord = memoizeByKey(foldSpelling, 2000);
 
 function getWordWeight(word: string): number {
-  const isGeneric = GENERIC_WORDS.has(word) || (word.length === 1 && !isNumber(word));
-  return isGeneric ? GENERIC_WORD_WEIGHT : 1;
+  if (isNumber(word)) return NUMBER_WEIGHT;
+  return GENERIC_WORDS.has(word) || word.length === 1 ? GENERIC_WORD_WEIGHT : 1;
 }
 
 /** Keeps adjacent numbers apart, so that "sector 6 2" is not "sector 62". */
@@ -62,23 +66,27 @@ function createSpans(words: string[]): Span[] {
   const tokens = words.map((word) => ({ key: getFoldedWord(word), weight: getWordWeight(word) }));
   const totalWeight = tokens.reduce((total, token) => total + token.weight, 0);
   const spans: Span[] = [];
-  for (let startIndex = 0; startIndex < tokens.length; startIndex++) {
+  let precedingWeight = 0;
+  for (const [startIndex, firstToken] of tokens.entries()) {
     let key = '';
     let weight = 0;
     let wordMask = 0;
     tokens.slice(startIndex, startIndex + MAX_SPAN_WORD_COUNT).forEach((token, offset) => {
+      const lastWordOffset = key.length;
       key = appendFoldedWord(key, token.key);
       weight += token.weight;
       wordMask |= 1 << (startIndex + offset);
       spans.push({
         key: foldEnding(key),
         wordMask,
-        startIndex,
+        lastWordOffset,
+        position: precedingWeight / totalWeight,
         coverage: weight / totalWeight,
         isDistinctive: weight >= 1,
         isTrailing: startIndex + offset === tokens.length - 1,
       });
     });
+    precedingWeight += firstToken.weight;
   }
   return spans;
 }
@@ -91,7 +99,8 @@ export function parsePhrase(text: string): Phrase {
     literalSpan: {
       key: literalWords.reduce(appendWord, ''),
       wordMask: (1 << words.length) - 1,
-      startIndex: 0,
+      lastWordOffset: 0,
+      position: 0,
       coverage: 1,
       isDistinctive: true,
       isTrailing: true,

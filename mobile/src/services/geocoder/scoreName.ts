@@ -11,8 +11,7 @@ export interface SpanMatch {
 const NAME_COVERAGE_WEIGHT = 0.7;
 const FIRST_WORD_BONUS = 0.1;
 /** An address runs from the specific to the general, so its earlier words rank higher. */
-const POSITION_PENALTY = 0.03;
-const MAX_PENALIZED_POSITION = 6;
+const POSITION_PENALTY = 0.2;
 const FRAGMENT_PENALTY = 0.03;
 
 function scoreSpanMatch({ querySpan, nameSpan, similarity }: SpanMatch): number {
@@ -24,7 +23,7 @@ export function scoreName(query: Phrase, name: Phrase, spanMatches: SpanMatch[])
   let score = 0;
   let queryMask = 0;
   let nameMask = 0;
-  let position = MAX_PENALIZED_POSITION;
+  let position = 1;
   let isDistinctive = false;
 
   spanMatches.sort((left, right) => scoreSpanMatch(right) - scoreSpanMatch(left));
@@ -34,14 +33,18 @@ export function scoreName(query: Phrase, name: Phrase, spanMatches: SpanMatch[])
     score += scoreSpanMatch(spanMatch) - FRAGMENT_PENALTY;
     queryMask |= querySpan.wordMask;
     nameMask |= nameSpan.wordMask;
-    position = Math.min(position, querySpan.startIndex);
+    position = Math.min(position, querySpan.position);
     isDistinctive ||= querySpan.isDistinctive && nameSpan.isDistinctive;
   }
 
   const coversQuery = queryMask === query.literalSpan.wordMask;
   const coversName = nameMask === name.literalSpan.wordMask;
+  const coversFirstWord = (nameMask & 1) !== 0;
   const hasOtherNumber = query.numberMask !== 0 && (name.numberMask & ~nameMask) !== 0;
-  if (hasOtherNumber || !(isDistinctive || coversQuery || coversName)) return 0;
+  // "Sector 20 Kamothe" shares only its number with "Kharghar Sector 20".
+  const hasOtherParent = name.numberMask !== 0 && !coversFirstWord && !coversQuery;
+  const isGenericOnly = !isDistinctive && !coversQuery && !coversName;
+  if (hasOtherNumber || hasOtherParent || isGenericOnly) return 0;
 
-  return score + (nameMask & 1 ? FIRST_WORD_BONUS : 0) - position * POSITION_PENALTY;
+  return score + (coversFirstWord ? FIRST_WORD_BONUS : 0) - position * POSITION_PENALTY;
 }

@@ -1,11 +1,13 @@
 import { getMainCities, type CityEntry } from './cityData';
 import { createLazyGetter } from './memoize';
 import { splitWords } from './normalizeWords';
+import { parsePhrase } from './phrase';
 
 export interface Address {
   city: CityEntry;
   /** The words before a trailing city name, or after a leading one. */
   localityText: string;
+  isCityTrailing: boolean;
 }
 
 /** Longest first, so that Navi Mumbai is not read as Mumbai. */
@@ -23,35 +25,36 @@ const getCitiesByName = createLazyGetter(() => {
   return citiesByName;
 });
 
-const getRegionWords = createLazyGetter(() => {
-  const states = new Set(getMainCities().map((city) => city.state));
-  return new Set(['india', 'ncr', ...[...states].flatMap(splitWords)]);
+/** Matches what follows the city in an address: a state, the country and a PIN code. */
+const getSuffixPattern = createLazyGetter(() => {
+  const states = [...new Set(getMainCities().map((city) => city.state))]
+    .map(normalizeName)
+    .filter((state) => !getCitiesByName().has(state));
+  return new RegExp(`(?: (?:${states.join('|')}|india|ncr|\\d{3} ?\\d{3}))+$`);
 });
 
-/** True for a word that follows the city in an address: a state, the country or a PIN code. */
-function isAddressSuffix(word: string): boolean {
-  return /^\d+$/.test(word) || (getRegionWords().has(word) && !getCitiesByName().has(word));
+function findCity(words: string[]): CityEntry | undefined {
+  return getCitiesByName().get(words.join(' '));
 }
 
-/** Splits "Sector 62, Noida, Uttar Pradesh 201309" or "Noida Sector 62" at the name of a main city. */
-export function splitAddress(query: string): Address | undefined {
-  const words = splitWords(query);
-  const endIndex = words.findLastIndex((word) => !isAddressSuffix(word)) + 1;
-  const trailingSplits = CITY_WORD_COUNTS.map((wordCount) => {
-    const startIndex = Math.max(endIndex - wordCount, 0);
-    return {
-      cityWords: words.slice(startIndex, endIndex),
-      localityWords: words.slice(0, startIndex),
-    };
-  });
-  const leadingSplits = CITY_WORD_COUNTS.map((wordCount) => ({
-    cityWords: words.slice(0, wordCount),
-    localityWords: words.slice(wordCount),
-  }));
+function hasDistinctiveWord(text: string): boolean {
+  return parsePhrase(text).spans.some((span) => span.isDistinctive);
+}
 
-  for (const { cityWords, localityWords } of [...trailingSplits, ...leadingSplits]) {
-    const city = getCitiesByName().get(cityWords.join(' '));
-    if (city) return { city, localityText: localityWords.join(' ') };
+/** Splits "Sector 62, Noida, Uttar Pradesh 201309" or "Noida Sector 62" at a main city's name. */
+export function splitAddress(query: string): Address | undefined {
+  const words = normalizeName(query).replace(getSuffixPattern(), '').split(' ');
+  for (const wordCount of CITY_WORD_COUNTS) {
+    const city = findCity(words.slice(-wordCount));
+    const localityText = words.slice(0, -wordCount).join(' ');
+    if (city) return { city, localityText, isCityTrailing: true };
+  }
+  for (const wordCount of CITY_WORD_COUNTS) {
+    const city = findCity(words.slice(0, wordCount));
+    const localityText = words.slice(wordCount).join(' ');
+    // Only generic words follow the city in Kalyan Nagar and Hosur Road, which are whole names.
+    if (city && hasDistinctiveWord(localityText))
+      return { city, localityText, isCityTrailing: false };
   }
   return undefined;
 }
