@@ -45,7 +45,9 @@ export function SwitchRow({
         </View>
       </Pressable>
       <Switch
+        accessible
         accessibilityLabel={label}
+        accessibilityState={{ checked: value, disabled: isDisabled }}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}
