@@ -21,7 +21,7 @@ const QUALITY_STEP = 15;
 const ENCODINGS: Record<PhotoSize, Encoding> = {
   full: { resize: { width: MAX_PHOTO_WIDTH_PX }, maxQuality: 80, mozjpeg: false },
   // 2 px per point of a card's width.
-  card: { resize: { width: 720 }, maxQuality: 70, mozjpeg: true },
+  card: { resize: { width: 700 }, maxQuality: 65, mozjpeg: true },
   // 3 px per point of a 110 pt square.
   thumbnail: { resize: { width: 330, height: 330, fit: 'outside' }, maxQuality: 65, mozjpeg: true },
 };

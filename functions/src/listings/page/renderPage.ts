@@ -67,13 +67,13 @@ export function renderListingPage(listing: Listing, mediaStore: MediaStore): str
     `<img class="cover" src="${getPhotoUrl(RELATIVE_FUNCTIONS_URL, coverKey, 'card')}" alt="">
     <div class="content">
       <p class="price">
-        <span><strong>${rent}</strong> ${rentUnit}</span>
+        <span><strong>${rent}</strong> <span class="unit">${rentUnit}</span></span>
         ${monthlyExtras === 0 ? '' : `<span>+ ${formatRupees(monthlyExtras)} extras</span>`}
       </p>
       <h1>${escapeHtml(listing.title)}</h1>
       <p class="location">${LOCATION_ICON} ${escapeHtml(location)}</p>
       <a class="button" href="${APP_URL_PREFIX}listings/${listing.id}">Open in Barsati</a>
-      <p class="hint">See all the details and chat for free in the app.</p>
+      <p class="hint">See details and chat for free in the app.</p>
     </div>`,
   );
 }

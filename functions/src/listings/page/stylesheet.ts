@@ -39,7 +39,6 @@ body {
 svg { flex: none; }
 header {
   padding: 28px 0 120px;
-  border-radius: 0 0 28px 28px;
   background: linear-gradient(160deg, var(--gradient-start), var(--gradient-end));
 }
 .brand, main { width: min(100% - 32px, 440px); margin-inline: auto; }
@@ -77,6 +76,7 @@ h1 { color: var(--foreground); font-size: 1.0625rem; font-weight: 600; }
   font-size: 0.8125rem;
 }
 .price strong { color: var(--foreground); font-size: 1.75rem; font-weight: 800; }
+.unit { white-space: nowrap; }
 .location { display: flex; gap: 4px; }
 .button {
   display: grid;
@@ -93,7 +93,7 @@ h1 { color: var(--foreground); font-size: 1.0625rem; font-weight: 600; }
 .button:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
 .hint, footer { font-size: 0.8125rem; text-align: center; }
 .hint { margin-top: 8px; }
-.unavailable { text-align: center; }
+.unavailable { text-align: center; text-wrap: balance; }
 .unavailable svg { margin: 16px auto; }
 footer { padding: 24px 16px; }
 `;
