@@ -1,4 +1,9 @@
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 /** The document also holds `deletedAt`, and exists from the deletion until the purge. */
@@ -22,4 +27,15 @@ export function getSuspendedContactRef(
   contactHash: string,
 ): DocumentReference {
   return firestore.collection('suspendedContacts').doc(contactHash);
+}
+
+export function suspendContact(
+  firestore: Firestore,
+  transaction: Transaction,
+  contactHash: string | null,
+): void {
+  if (contactHash === null) return;
+  transaction.set(getSuspendedContactRef(firestore, contactHash), {
+    createdAt: FieldValue.serverTimestamp(),
+  });
 }

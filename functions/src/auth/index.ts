@@ -11,13 +11,17 @@ function getIpAddress({ rawRequest }: CallableRequest<unknown>): string | null {
 }
 
 export function createAuthFunctions(context: ServerContext): FunctionExports {
-  const { hmac, codeSenders } = context.secretNames;
+  const { hmac, codeSenders, push } = context.secretNames;
   return {
     requestCode: definePublicCallable(
       'requestCode',
       (input, request) => requestCode(context, getIpAddress(request), input),
       [...hmac, ...codeSenders],
     ),
-    verifyCode: definePublicCallable('verifyCode', (input) => verifyCode(context, input), hmac),
+    // Finishing an interrupted deletion cancels visits, which sends pushes.
+    verifyCode: definePublicCallable('verifyCode', (input) => verifyCode(context, input), [
+      ...hmac,
+      ...push,
+    ]),
   };
 }

@@ -1,21 +1,15 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
-const CONFLICT_CODES: unknown[] = [
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-];
+const conflictErrorSchema = z.object({
+  code: z.literal([
+    GrpcStatus.ALREADY_EXISTS,
+    GrpcStatus.FAILED_PRECONDITION,
+    GrpcStatus.NOT_FOUND,
+  ]),
+});
 /** Above the largest rate limit: each conflict means that a competing write succeeded. */
 const MAX_CONFLICT_COUNT = 200;
-
-function isWriteConflict(error: unknown): boolean {
-  return (
-    typeof error === 'object' &&
-    error !== null &&
-    'code' in error &&
-    CONFLICT_CODES.includes(error.code)
-  );
-}
 
 /**
  * Repeats `operation`, a read followed by a write with a precondition, until the precondition
@@ -26,7 +20,8 @@ export async function retryOnConflict(operation: () => Promise<void>): Promise<v
     try {
       return await operation();
     } catch (error) {
-      if (!isWriteConflict(error) || conflictCount === MAX_CONFLICT_COUNT) throw error;
+      const isConflict = conflictErrorSchema.safeParse(error).success;
+      if (!isConflict || conflictCount === MAX_CONFLICT_COUNT) throw error;
     }
   }
 }

@@ -1,5 +1,7 @@
 import type { CallableInput, CallableResult, Contact } from '@barsati/domain';
 
+import { getDeletionRef } from '../account/deletions';
+import { finishDeletion } from '../account/finishDeletion';
 import type { ServerContext } from '../core/context';
 import { createAuthUser, findAuthUser } from './authUsers';
 import { ensureProfile } from './ensureProfile';
@@ -8,7 +10,11 @@ import { consumeCode } from './signInCodes';
 
 async function findOrCreateUserId(context: ServerContext, contact: Contact): Promise<string> {
   const existingUser = await findAuthUser(context.auth, contact);
-  if (existingUser !== null) return existingUser.uid;
+  if (existingUser !== null) {
+    const deletion = await getDeletionRef(context.firestore, existingUser.uid).get();
+    if (!deletion.exists) return existingUser.uid;
+    await finishDeletion(context, existingUser.uid);
+  }
   const { uid } = await createAuthUser(context.auth, contact);
   return uid;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MissingVariableError } from './configuration';
+import { ConfigurationError } from './configuration';
 
 const errorFieldsSchema = z
   .object({
@@ -13,7 +13,7 @@ const errorFieldsSchema = z
 
 /** The fields of `error` that are safe to log. A provider's message can quote a contact or a code. */
 export function describeError(error: unknown): object {
-  return error instanceof MissingVariableError
+  return error instanceof ConfigurationError
     ? { message: error.message }
     : errorFieldsSchema.parse(error);
 }
