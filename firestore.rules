@@ -65,8 +65,9 @@ service cloud.firestore {
 
     // The character class is the white space and the invisible characters of `trimText`.
     function isVisibleText(value, minLength, maxLength) {
-      return isText(value, minLength, maxLength)
-        && !value.matches('[\\s\\x0B\\p{Z}\\x{200B}-\\x{200F}\\x{202A}-\\x{202E}\\x{2060}-\\x{2069}\\x{FEFF}]*');
+      let blankPattern = '[\\s\\x0B\\p{Z}\\x85\\xAD\\x{200B}-\\x{200F}\\x{202A}-\\x{202E}'
+        + '\\x{2060}-\\x{2069}\\x{2800}\\x{3164}\\x{FEFF}]*';
+      return isText(value, minLength, maxLength) && !value.matches(blankPattern);
     }
 
     function isDocumentId(value) {

@@ -12,17 +12,27 @@ export interface Contact {
 
 const emailSchema = z.email();
 
+function parseEmail(text: string): Contact | null {
+  // Mail apps copy "Name <address>", and keyboards add a space after a full stop, or a final one.
+  const value = (/^[^<]*<([^<>]+)>$/.exec(text)?.[1] ?? text)
+    .replace(/ ?@ ?/, '@')
+    .replace(/@.*/, (domain) => domain.replace(/\. /g, '.'))
+    .replace(/\.$/, '');
+  return emailSchema.safeParse(value).success ? { type: 'email', value } : null;
+}
+
 export function parseContact(text: string): Contact | null {
-  const value = normalizeText(text).replace(/^(?:mailto|tel):/, '');
+  const value = normalizeText(text).replace(/^(?:mailto|tel): ?/, '');
   if (value.length > MAX_CONTACT_LENGTH) return null;
-  if (value.includes('@'))
-    return emailSchema.safeParse(value).success ? { type: 'email', value } : null;
+  if (value.includes('@')) return parseEmail(value);
 
   const phoneNumber = parsePhoneNumberFromString(value.replace(/[()]/g, ''), {
     defaultCountry: 'IN',
     extract: false,
   });
-  return phoneNumber?.isValid() ? { type: 'phone', value: phoneNumber.number } : null;
+  // The library reads the digits after a comma as an extension, and `number` omits them.
+  if (!phoneNumber?.isValid() || phoneNumber.ext !== undefined) return null;
+  return { type: 'phone', value: phoneNumber.number };
 }
 
 export function isIndianMobileNumber(phoneNumber: string): boolean {
@@ -47,7 +57,7 @@ const WHOLE_CODE = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
 
 /** Extracts the digits of a code from partly typed text or from a whole pasted message. */
 export function extractCodeDigits(text: string): string {
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeText(text).replace(/\b(\d{3})[ -](\d{3})\b/, '$1$2');
   return (
     WHOLE_CODE.exec(normalizedText)?.[0] ?? normalizedText.replace(/\D/g, '').slice(0, CODE_LENGTH)
   );

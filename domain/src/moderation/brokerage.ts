@@ -1,19 +1,20 @@
 import { normalizeText } from '../text/normalize';
+import { splitSentences } from '../text/sentences';
 
-/** "brokerage" and "commission", with their common misspellings and Hindi forms. */
-const BROKERAGE_TERMS =
-  /bro+c?k[aeo]?r+[aei]?d?ge|\bcomm?iss?ions?\b|\bdalali\b|ब्रोकरेज|कमीशन|दलाली/;
-/** A full stop before a digit, as in "Rs. 5000" or "1.5 months", does not end a sentence. */
-const SENTENCE_END = /[!?।\n]|\.(?! ?\d)/;
+/** "brokerage" and "commission", with their common misspellings, synonyms and Hindi forms. */
+const BROKERAGE_TERMS = [
+  /bro+c?k[aeo]?r+[aei]?d?g/,
+  /(?<![a-z])comm?iss?i?ons?(?![a-z])/,
+  /\b(?:broker|agent)['’]?s? (?:fee|charge)s?\b/,
+  /\bdalaa?li\b|ब्रोकरेज|कमीशन|कमिशन|दलाली/,
+];
 
 export function containsBrokerageTerms(text: string): boolean {
-  return BROKERAGE_TERMS.test(normalizeText(text));
+  const normalizedText = normalizeText(text);
+  return BROKERAGE_TERMS.some((term) => term.test(normalizedText));
 }
 
 /** Returns whole sentences, because "no brokerage" and "15 days brokerage" match the same term. */
 export function findBrokeragePhrases(text: string): string[] {
-  return text
-    .split(SENTENCE_END)
-    .filter(containsBrokerageTerms)
-    .map((sentence) => sentence.trim());
+  return splitSentences(text).filter(containsBrokerageTerms);
 }

@@ -1,5 +1,6 @@
-/** Zero-width and direction marks, which come with text pasted from contacts and chat apps. */
-const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+/** Zero-width marks, direction marks and fillers, which come with text pasted from other apps. */
+const INVISIBLE_CHARACTERS =
+  /[\u0085\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\u2800\u3164\uFEFF]/g;
 /** The digits of nine Indic scripts. In each script, the code point of zero ends in 0x6. */
 const INDIC_DIGITS = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
 

@@ -5,9 +5,13 @@ import { normalizeText } from './normalize';
 const THOUSAND = 1000;
 const LAKH = 100_000;
 
-const CURRENCY_MARKS = /₹|rupees?|rs\.?|inr|\/-|\/=|only/g;
-const MONTHLY_SUFFIX = /(?:(?:\/|per|a) ?(?:month|mo|m)|monthly|p\.?m\.?)$/;
-const AMOUNT = /^([\d, ]*\d)(?:\.(\d+))? ?(?:(k|thousand)|(l|lakhs?|lacs?))?$/;
+const CURRENCY = '₹|rupees?|rupa?ye|rs|inr|रुप(?:ये|ए)|रु|रू';
+const PERIOD = '(?:/|per|a ) ?(?:month|mth|mo|m|person|head)|monthly|p[./]?m';
+// Both are anchored, so that "₹12 ₹500" cannot become one amount.
+const PREFIX = new RegExp(`^(?:(?:${CURRENCY})[.: ]{0,3}){1,2}`);
+const SUFFIX = new RegExp(`(?: ?(?:${CURRENCY}|${PERIOD}|only|/[-=]?|\\.)){1,6}$`);
+const AMOUNT =
+  /^([\d, ]*\d)(?:\.(\d+))? ?(?:(k|thousand|ha[zj]aa?r|हज\u093C?ार)|(l|lakhs?|lacs?|लाख))?$/;
 /** Ungrouped digits, Indian grouping (1,50,000) or Western grouping (150,000). */
 const DIGIT_GROUPS = /^(?:\d+|\d{1,3}(?:[, ]\d{2,3})*[, ]\d{3})$/;
 
@@ -15,8 +19,8 @@ const indianNumberFormat = new Intl.NumberFormat('en-IN');
 
 /** Returns whole rupees, or null when `text` does not name exactly one such amount. */
 export function parseRupeeAmount(text: string): number | null {
-  const amountText = normalizeText(text).replace(CURRENCY_MARKS, ' ').trim();
-  const match = AMOUNT.exec(amountText.replace(MONTHLY_SUFFIX, '').trim());
+  const amountText = normalizeText(text).replace(PREFIX, '').replace(SUFFIX, '');
+  const match = AMOUNT.exec(amountText);
   if (match === null) return null;
 
   const [, integerPart = '', fraction = '0', thousandUnit, lakhUnit] = match;
