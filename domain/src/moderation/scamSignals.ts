@@ -1,27 +1,6 @@
 import { normalizeText } from '../text/normalize';
 import { splitSentences } from '../text/sentences';
-import {
-  AWAY,
-  BEFORE_VISIT,
-  CODE_REQUEST,
-  FOR_VISIT,
-  HARMLESS_CLAUSE,
-  KEYS_BY_POST,
-  KEYS_SENT,
-  MONEY,
-  ON_PREMISES,
-  ORDINARY_PAYMENT,
-  PAYMENT_REQUEST,
-  PAYMENT_THEN_VISIT,
-  PRESSURE,
-  QR_CODE,
-  RECEIVE_MONEY,
-  SCAN_REQUEST,
-  VISIT_FEE,
-  VISIT_OFFERED,
-  VISIT_REFUSED,
-  WITHOUT_PAYMENT,
-} from './scamPhrases';
+import * as phrases from './scamPhrases';
 
 export type ScamSignal = 'advance_payment' | 'qr_code' | 'code_request' | 'absent_owner';
 
@@ -46,29 +25,48 @@ function createPattern(
 }
 
 const SCAM_PATTERNS = [
-  createPattern('advance_payment', [`${MONEY}[^.]{0,60}${BEFORE_VISIT}`]),
-  createPattern('advance_payment', [BEFORE_VISIT, PAYMENT_REQUEST]),
-  createPattern('advance_payment', [VISIT_FEE]),
-  createPattern('advance_payment', [VISIT_REFUSED, WITHOUT_PAYMENT]),
-  createPattern('advance_payment', [PAYMENT_THEN_VISIT], [ORDINARY_PAYMENT]),
-  createPattern('advance_payment', [PAYMENT_REQUEST, FOR_VISIT], [ORDINARY_PAYMENT]),
-  createPattern('advance_payment', [PAYMENT_REQUEST, PRESSURE], [ORDINARY_PAYMENT]),
-  createPattern('qr_code', [QR_CODE, RECEIVE_MONEY], [ON_PREMISES]),
-  createPattern('qr_code', [SCAN_REQUEST, MONEY], [ON_PREMISES, ORDINARY_PAYMENT]),
-  createPattern('code_request', [CODE_REQUEST], [ON_PREMISES]),
-  createPattern('absent_owner', [KEYS_BY_POST]),
-  createPattern('absent_owner', [AWAY, `${VISIT_REFUSED}|${KEYS_SENT}`], [VISIT_OFFERED]),
-  createPattern('absent_owner', [AWAY, PAYMENT_REQUEST], [VISIT_OFFERED, ORDINARY_PAYMENT]),
+  createPattern('advance_payment', [`${phrases.MONEY}[^.,]{0,60},? ${phrases.BEFORE_VISIT}`]),
+  createPattern(
+    'advance_payment',
+    [phrases.BEFORE_VISIT, phrases.PAYMENT_TERM],
+    [phrases.ORDINARY_PAYMENT],
+  ),
+  createPattern('advance_payment', [phrases.VISIT_FEE]),
+  createPattern('advance_payment', [phrases.VISIT_REFUSED, phrases.WITHOUT_PAYMENT]),
+  createPattern('advance_payment', [phrases.VISIT_REFUSED, phrases.PAYMENT_COMMAND]),
+  createPattern('advance_payment', [phrases.PAYMENT_THEN_VISIT], [phrases.ORDINARY_PAYMENT]),
+  createPattern('advance_payment', [phrases.PAYMENT_FOR_VISIT], [phrases.ORDINARY_PAYMENT]),
+  createPattern('advance_payment', [phrases.PAYMENT_COMMAND], [phrases.ORDINARY_PAYMENT]),
+  createPattern('advance_payment', [phrases.URGENT_PAYMENT], [phrases.ORDINARY_PAYMENT]),
+  createPattern('qr_code', [phrases.QR_CODE, phrases.RECEIVE_MONEY], [phrases.ON_PREMISES]),
+  createPattern('qr_code', [phrases.SCAN_REQUEST], [phrases.ON_PREMISES, phrases.ORDINARY_PAYMENT]),
+  createPattern('code_request', [phrases.SECRET_CODE], [phrases.ON_PREMISES, phrases.OWN_CODE]),
+  createPattern(
+    'code_request',
+    [phrases.ANY_CODE, phrases.CODE_DELIVERY, phrases.SHARE_REQUEST],
+    [phrases.ON_PREMISES, phrases.OWN_CODE, phrases.QR_CODE],
+  ),
+  createPattern('absent_owner', [phrases.KEYS_BY_POST]),
+  createPattern('absent_owner', [phrases.AWAY, phrases.REMOTE_DEAL], [phrases.VISIT_OFFERED]),
+  createPattern('absent_owner', [phrases.AWAY, phrases.VISIT_REFUSED], [phrases.VISIT_OFFERED]),
+  createPattern(
+    'absent_owner',
+    [phrases.AWAY, phrases.PAYMENT_COMMAND],
+    [phrases.VISIT_OFFERED, phrases.ORDINARY_PAYMENT],
+  ),
 ];
 
 const CLAUSE_END = /[,;:()–—]| - |\b(?:but|lekin|magar|just|bas|so)\b/;
-const harmlessClausePattern = new RegExp(HARMLESS_CLAUSE);
-const visitRefusedPattern = new RegExp(VISIT_REFUSED);
+const harmlessClausePattern = new RegExp(phrases.HARMLESS_CLAUSE);
+const visitRefusedPattern = new RegExp(phrases.VISIT_REFUSED);
 
 /** Reduces each clause to words and single spaces: "Don't pay Rs.2,000/-" is "dont pay 2000". */
 function splitClauses(sentence: string): string[] {
   return normalizeText(sentence)
-    .replace(/['’]|(?<=\d),(?=\d)|(?<![a-z])(?:rs|inr)(?![a-z])|(?<=\b(?:you|u|i|that) )just/g, '')
+    .replace(
+      /['’]|(?<=\d),(?=\d)|(?<![a-z])(?:rs|inr)(?![a-z])|\bjust (?!pay|send|transfer|scan|share|tell)/g,
+      '',
+    )
     .split(CLAUSE_END)
     .map((clause) => clause.replace(/\W+/g, ' ').trim());
 }
