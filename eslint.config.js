@@ -58,6 +58,10 @@ module.exports = defineConfig([
         'error',
         { checksVoidReturn: { attributes: false, properties: false } },
       ],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },

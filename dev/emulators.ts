@@ -4,6 +4,7 @@ import devConfig from '../firebase.dev.json';
 import testConfig from '../firebase.test.json';
 
 export const DEV_PROJECT_ID = 'demo-barsati';
+export const DEV_SUPPORT_EMAIL = 'support@example.com';
 
 export type EmulatorPorts = Record<'auth' | 'firestore' | 'functions', { port: number }>;
 

@@ -108,3 +108,15 @@ export function getCandidateRentRange({
   // Extras can lift a rent that is under `minRent` into the budget.
   return { min: includesExtras ? MIN_RENT : (minRent ?? MIN_RENT), max: maxRent ?? MAX_RENT };
 }
+
+function serializeSearch({ center, radiusKm, filters }: ListingSearch): string {
+  const sortedFilters = Object.entries(filters)
+    .map(([name, value]) => [name, Array.isArray(value) ? [...value].sort() : value])
+    .sort();
+  return JSON.stringify([center.lat, center.lng, radiusKm, sortedFilters]);
+}
+
+/** Ignores the centre's name and the order in which values were selected. */
+export function isSameListingSearch(first: ListingSearch, second: ListingSearch): boolean {
+  return serializeSearch(first) === serializeSearch(second);
+}

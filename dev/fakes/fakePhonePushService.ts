@@ -1,0 +1,5 @@
+import type { PushService } from '../../mobile/src/services/push/pushService';
+
+export function createFakePhonePushService(): PushService {
+  return {};
+}

@@ -1,0 +1,39 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { UiProvider } from './components/ui';
+import { OwnProfileProvider } from './context/OwnProfileContext';
+import { ServicesContext } from './context/ServicesContext';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Services } from './services/services';
+import type { AppStore } from './store/store';
+import { fonts } from './theme';
+
+interface AppProps {
+  services: Services;
+  store: AppStore;
+}
+
+export function App({ services, store }: AppProps): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts({ ...fonts, ...Ionicons.font });
+  if (!areFontsLoaded && fontError === null) return null;
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ServicesContext value={services}>
+        <StoreProvider store={store}>
+          <OwnProfileProvider>
+            <UiProvider>
+              <StatusBar style="auto" />
+              <RootNavigator />
+            </UiProvider>
+          </OwnProfileProvider>
+        </StoreProvider>
+      </ServicesContext>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,7 @@
+import type { FirebaseClients } from './clients';
+
+export interface RequirementsApi {}
+
+export function createRequirementsApi({ firestore }: FirebaseClients): RequirementsApi {
+  return {};
+}

@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmationSheet } from './ui';
+
+/** While `hasChanges` is true, asks before any way of leaving the screen. */
+export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data }) => setPendingAction(data.action));
+
+  function discardChanges(): void {
+    if (pendingAction !== null) navigation.dispatch(pendingAction);
+    setPendingAction(null);
+  }
+
+  return (
+    <ConfirmationSheet
+      isOpen={pendingAction !== null}
+      title="Discard your changes?"
+      message="What you changed here has not been saved."
+      confirmLabel="Discard changes"
+      cancelLabel="Keep editing"
+      onConfirm={discardChanges}
+      onClose={() => setPendingAction(null)}
+    />
+  );
+}

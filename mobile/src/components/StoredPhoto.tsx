@@ -1,0 +1,23 @@
+import type { PhotoSize } from '@barsati/domain';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import { Photo } from './ui';
+
+interface StoredPhotoProps extends Omit<ComponentProps<typeof Photo>, 'uri' | 'placeholderUri'> {
+  photoKey: string | null | undefined;
+  size: PhotoSize;
+}
+
+/** An uploaded photo. The card size, which a list has usually cached, stands in for the full size. */
+export function StoredPhoto({ photoKey, size, ...photoProps }: StoredPhotoProps): ReactElement {
+  const { getUrl } = useServices().backend.photos;
+  if (!photoKey) return <Photo uri={null} {...photoProps} />;
+  return (
+    <Photo
+      uri={getUrl(photoKey, size)}
+      placeholderUri={size === 'full' ? getUrl(photoKey, 'card') : undefined}
+      {...photoProps}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function SaveButton(_props: { listingId: string; className?: string }): null {
+  return null;
+}

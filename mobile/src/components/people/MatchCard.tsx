@@ -1,0 +1,5 @@
+import type { MatchPost } from '@barsati/domain';
+
+export function MatchCard(_props: { post: MatchPost }): null {
+  return null;
+}

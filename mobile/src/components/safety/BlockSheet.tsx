@@ -1,0 +1,3 @@
+export function BlockSheet(_props: { isOpen: boolean; onClose: () => void; userId: string }): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ListingSearch } from '@barsati/domain';
+
+export function SaveSearchButton(_props: { search: ListingSearch; isCompact?: boolean }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useTotalUnreadCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function useActiveRequirementCount(): number | undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function useSavedListingCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function BlockedUsersScreen(): null {
+  return null;
+}

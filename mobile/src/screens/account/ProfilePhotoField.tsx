@@ -1,0 +1,3 @@
+export function ProfilePhotoField(_props: { name: string }): null {
+  return null;
+}

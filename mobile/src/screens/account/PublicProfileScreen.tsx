@@ -1,0 +1,3 @@
+export function PublicProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,46 @@
+import { CODE_LENGTH, extractCodeDigits } from '@barsati/domain';
+import type { ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { Text } from '../../components/ui';
+
+interface CodeInputProps {
+  code: string;
+  hasError: boolean;
+  onChange: (code: string) => void;
+}
+
+/** One invisible input over a row of boxes, so that paste and autofill fill every digit. */
+export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactElement {
+  function getBorderClass(index: number): string {
+    if (hasError) return 'border-2 border-danger';
+    return index === code.length ? 'border-2 border-primary' : 'border border-outline';
+  }
+
+  return (
+    <View>
+      <View aria-hidden className="flex-row gap-2">
+        {Array.from({ length: CODE_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            className={`min-h-[60px] flex-1 items-center justify-center rounded-input ${getBorderClass(index)}`}
+          >
+            <Text variant="title">{code.charAt(index)}</Text>
+          </View>
+        ))}
+      </View>
+      <TextInput
+        aria-label={`${CODE_LENGTH}-digit code`}
+        value={code}
+        onChangeText={(text) => onChange(extractCodeDigits(text))}
+        keyboardType="number-pad"
+        autoComplete="one-time-code"
+        returnKeyType="done"
+        autoFocus
+        caretHidden
+        // iOS sends no touches to a view whose opacity is 0.01 or less.
+        className="absolute inset-0 text-transparent opacity-[0.02]"
+      />
+    </View>
+  );
+}

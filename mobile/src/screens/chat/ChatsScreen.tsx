@@ -1,0 +1,3 @@
+export function ChatsScreen(): null {
+  return null;
+}

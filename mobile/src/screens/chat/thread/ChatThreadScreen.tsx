@@ -1,0 +1,3 @@
+export function ChatThreadScreen(): null {
+  return null;
+}

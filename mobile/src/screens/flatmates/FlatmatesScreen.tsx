@@ -1,0 +1,3 @@
+export function FlatmatesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NearbySeekersScreen(): null {
+  return null;
+}

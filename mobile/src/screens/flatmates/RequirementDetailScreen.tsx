@@ -1,0 +1,3 @@
+export function RequirementDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,107 @@
+import type { Listing } from '@barsati/domain';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ListingCard } from '../../components/listings/ListingCard';
+import { ListingCardSkeleton } from '../../components/listings/ListingCardSkeleton';
+import { FiltersSheet } from '../../components/search/FiltersSheet';
+import { SaveSearchButton } from '../../components/search/SaveSearchButton';
+import { SearchBar } from '../../components/search/SearchBar';
+import { LoadingState } from '../../components/states/LoadingState';
+import { PagingFooter } from '../../components/states/PagingFooter';
+import { Card, EmptyState, Screen, Text, useTabBarInset } from '../../components/ui';
+import { useListingResults } from '../../hooks/listingResults';
+import { usePullToRefresh } from '../../hooks/paging';
+import { useCurrentSearch } from '../../hooks/searchCriteria';
+import { GreetingCard } from './GreetingCard';
+import { NoMatches } from './NoMatches';
+import { OverdueListingPrompt } from './OverdueListingPrompt';
+import { QuickFilters } from './QuickFilters';
+import { ResultsBanner } from './ResultsBanner';
+
+/** The scroll offset at which the greeting card's search bar reaches the top edge. */
+const SEARCH_BAR_OFFSET = 68;
+
+export function ListingsScreen(): ReactElement {
+  const search = useCurrentSearch();
+  const results = useListingResults(search);
+  const { listings, paging } = results;
+  const pullToRefresh = usePullToRefresh(results.refetch);
+  const tabBarInset = useTabBarInset();
+  const [areFiltersOpen, setAreFiltersOpen] = useState(false);
+  const [isSearchBarPinned, setIsSearchBarPinned] = useState(false);
+
+  const listRef = useRef<FlashListRef<Listing>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop(), [search]);
+
+  const openFilters = (): void => setAreFiltersOpen(true);
+  const searchBar = <SearchBar variant="list" onOpenFilters={openFilters} />;
+
+  const header = (
+    <View className="gap-2 py-2">
+      <GreetingCard cityName={search.center.city}>{searchBar}</GreetingCard>
+      <QuickFilters filters={search.filters} onOpenFilters={openFilters} />
+      <ResultsBanner results={results} />
+      <OverdueListingPrompt />
+      {listings !== undefined && listings.length > 0 && (
+        <View className="-my-2 min-h-11 flex-row items-center justify-between pl-1">
+          <Text variant="caption" color="muted">
+            Newest first
+          </Text>
+          <SaveSearchButton search={search} isCompact />
+        </View>
+      )}
+    </View>
+  );
+
+  function renderEmptyList(): ReactElement {
+    if (listings === undefined) {
+      return (
+        <LoadingState query={results}>
+          <ListingCardSkeleton />
+          <ListingCardSkeleton />
+        </LoadingState>
+      );
+    }
+    if (!paging.hasNextPage) return <NoMatches search={search} />;
+    return (
+      <EmptyState
+        illustration="search"
+        title="No match among the newest places"
+        message="There are older places still to check."
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <FlashList
+        ref={listRef}
+        data={listings}
+        keyExtractor={(listing) => listing.id}
+        renderItem={({ item }) => <ListingCard listing={item} center={search.center} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={<PagingFooter paging={paging} label="Keep looking" />}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: tabBarInset }}
+        // A refresh must show new listings at the top, and not keep the old first row in view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={paging.handleEndReached}
+        onEndReachedThreshold={2}
+        onScroll={({ nativeEvent }) =>
+          setIsSearchBarPinned(nativeEvent.contentOffset.y > SEARCH_BAR_OFFSET)
+        }
+        {...pullToRefresh}
+      />
+      {isSearchBarPinned && (
+        <View className="absolute inset-x-0 top-0 bg-background px-4 pb-1.5">
+          <Card padding="photo">{searchBar}</Card>
+        </View>
+      )}
+      <FiltersSheet isOpen={areFiltersOpen} onClose={() => setAreFiltersOpen(false)} />
+    </Screen>
+  );
+}

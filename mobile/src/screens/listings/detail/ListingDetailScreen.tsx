@@ -1,0 +1,3 @@
+export function ListingDetailScreen(): null {
+  return null;
+}

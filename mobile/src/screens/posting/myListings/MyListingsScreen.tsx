@@ -1,0 +1,3 @@
+export function MyListingsScreen(): null {
+  return null;
+}

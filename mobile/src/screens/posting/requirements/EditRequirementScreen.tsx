@@ -1,0 +1,3 @@
+export function EditRequirementScreen(): null {
+  return null;
+}

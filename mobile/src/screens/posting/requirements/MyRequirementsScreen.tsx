@@ -1,0 +1,3 @@
+export function MyRequirementsScreen(): null {
+  return null;
+}

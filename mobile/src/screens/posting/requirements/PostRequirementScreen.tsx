@@ -1,0 +1,3 @@
+export function PostRequirementScreen(): null {
+  return null;
+}

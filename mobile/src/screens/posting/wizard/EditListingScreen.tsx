@@ -1,0 +1,3 @@
+export function EditListingScreen(): null {
+  return null;
+}

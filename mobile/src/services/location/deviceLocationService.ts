@@ -1,0 +1,5 @@
+import type { LocationService } from './locationService';
+
+export function createDeviceLocationService(): LocationService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoService } from './photoService';
+
+export function createDevicePhotoService(): PhotoService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ShareService } from './shareService';
+
+export function createDeviceShareService(): ShareService {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { AccountFeature } from '../accountFeature';
+
+export const chatFeature: AccountFeature = { *run() {} };

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const threadsSlice = createSlice({ name: 'threads', initialState: {}, reducers: {} });
