@@ -37,16 +37,14 @@ function createAppProject(platform, testPatterns) {
     transform: createTransform(platform),
     // Selects the "node" export condition, so packages resolve to their CommonJS builds.
     testEnvironment: 'node',
-    // Uses WebChannel, as the phone does: the emulator corrupts gRPC Listen frames.
+    // The builds that the phone uses. Over the Node build's gRPC, the emulator corrupts Listen frames.
     moduleNameMapper: {
+      '^@firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn/index.js',
       '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js',
     },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: [
-      '<rootDir>/test/support/setupApp.ts',
-      '<rootDir>/test/support/setupWebChannel.ts',
-    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts', '<rootDir>/test/support/network.ts'],
   };
 }
 

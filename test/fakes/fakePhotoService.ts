@@ -1,0 +1,5 @@
+import type { PhotoService } from '../../mobile/src/services/photos/photoService';
+
+export function createFakePhotoService(): PhotoService {
+  return {};
+}

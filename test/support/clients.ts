@@ -1,0 +1,41 @@
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
+
+import { createEmulatorClients } from '../../dev/emulatorClients';
+import { TEST_EMULATORS } from '../../dev/emulators';
+import { createBackend } from '../../mobile/src/api/backend';
+import { admin } from './admin';
+
+const openApps = new Set();
+
+// The SDK logs each dropped connection, which the offline tests cause on purpose.
+setLogLevel('silent');
+
+export function openBackend(persistence = inMemoryPersistence, appName = randomUUID()) {
+  const clients = createEmulatorClients({
+    host: '127.0.0.1',
+    emulators: TEST_EMULATORS,
+    persistence,
+    appName,
+  });
+  const { app } = clients.auth;
+  openApps.add(app);
+  return { backend: createBackend(clients), closeBackend: () => closeApp(app) };
+}
+
+async function closeApp(app) {
+  if (openApps.delete(app)) await deleteApp(app);
+}
+
+export function closeAllBackends() {
+  return Promise.all([...openApps].map(closeApp));
+}
+
+/** The app's own API for a user on another phone. */
+export async function connectAs(user: { id: string }) {
+  const { backend } = openBackend();
+  await backend.auth.signIn(await admin.auth.createCustomToken(user.id));
+  return backend;
+}
