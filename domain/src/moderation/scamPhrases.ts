@@ -1,10 +1,14 @@
-// Regular expression sources for English and romanised Hindi. They match lower-case text that has
-// no apostrophes, currency signs or digit separators. Every gap is bounded, so matching is linear.
+// Regular expression sources for English and romanised Hindi. They match whole words of lower-case
+// text with no apostrophes, currency signs or digit separators. Every gap is bounded, so matching
+// takes linear time.
 
-/** Matches any of `alternatives` as whole words. In them, " ~3 " skips up to 3 words of a clause. */
+/** Matches any of `alternatives`. In them, " ~3 " skips up to 3 words of a clause. */
 function buildPhrase(...alternatives: string[]): string {
-  return `\\b(?:${alternatives.join('|').replace(/ ~(\d) /g, '(?: \\w+){0,$1} ')})\\b`;
+  return `(?:${alternatives.join('|').replace(/ ~(\d) /g, '(?: \\w+){0,$1} ')})`;
 }
+
+const SENTENCE_GAP = '\\b[^.]{0,50} ';
+const TEXT_GAP = '\\b.{0,60} ';
 
 const PAY = buildPhrase('pay|g ?pay|google ?pay|phone ?pe|paytm');
 export const MONEY = buildPhrase(
@@ -38,34 +42,38 @@ export const PAYMENT_COMMAND = buildPhrase(
   `${MONEY} ~4 (?:(?:bhej|bhijwa|daa?l(?:wa)?|bhar|(?:jama|transfer|payment|send|upi|${PAY}) ka?r(?:wa)?) ?(?:o|do|de|iye|ein|dijiye)|de ?(?:do|dijiye))`,
   `${MONEY} (?:do(?! \\w)|dijiye)|(?:${PAY}|payment|transfer|advance|deposit|jama|online) (?:ka?ro|kijiye|kariye)`,
 );
-/** Also a statement of terms, as in "a deposit is required", which is ordinary by itself. */
+/** A statement of terms, as in "a deposit is required", which is ordinary by itself. */
 export const PAYMENT_TERM = buildPhrase(
-  PAYMENT_COMMAND,
   `(?<!\\b(?:i|we|ill|main|mai) (?:(?!you )\\w{1,6} ){0,2})(?:${PAYMENT}|${PAY})`,
   `(?:needs?|requires?|wants?|take|collect) ~3 (?:token|advance|deposit|amount|fee|upfront)|(?:by|after) (?:paying|sending)`,
   `${MONEY} ~4 (?:required|needed|compulsory|mandatory|must|be (?:paid|transferred|deposited)|lag(?:ega|egi|enge|t[aei])|(?:bhej|daa?l|ka?r|bhar|de) ?(?:de)?n[aei])`,
-  `${MONEY} (?:do|first(?! floor))|(?:first|pe?a?he?le) ${MONEY}|(?:reserve|book|block) ~3 (?:with|for) ~1 ${MONEY}`,
-  `${MONEY} to (?:hold|block|reserve|book|confirm|secure)|${MONEY} ${HINDI_NOT} (?:di?ya|diye|bhej[ae]|ki?ya)`,
+  `${MONEY} do|${MONEY} ${HINDI_NOT} (?:di?ya|diye|bhej[ae]|ki?ya)`,
 );
+/**
+ * Replaces each PAYMENT_COMMAND and PAYMENT_TERM in the text. With those sources nested in other
+ * phrases instead, V8 takes seconds to compile the patterns.
+ */
+export const PAYMENT_TAG = 'PAYMENT';
 export const BEFORE_VISIT = buildPhrase(
   `(?:before|b4|prior to|ahead of|without)(?! ~2 ${MONEY}) ~5 ${ACCESS}`,
   `(?:rest|remaining|balance|half) ~3 (?:after|when|at) ~3 ${VISIT}|baa?ki ~2 ${VISIT}`,
   `${VISIT} ~1 (?:se|ke) pe?a?he?le|bina ~1 (?:dekhe|visit)|dekhe bina`,
 );
+export const MONEY_BEFORE_VISIT = buildPhrase(`${MONEY}\\b[^.,]{0,60},? ${BEFORE_VISIT}`);
 const FOR_VISIT = buildPhrase(
   `(?:book|schedul|confirm|fix|arrang|get|unlock)(?:e|ing)? ~3 (?:${ACCESS}|slot)`,
   `(?:for|to) ~2 ${VISIT}|${ACCESS} ~2 ke? liye|${ACCESS} (?:hai|chahiye|karna hai) toh?`,
 );
 export const PAYMENT_FOR_VISIT = buildPhrase(
-  `${PAYMENT_TERM} ~7 ${FOR_VISIT}|${FOR_VISIT},? ~6 ${PAYMENT_TERM}`,
+  `${PAYMENT_TAG} ~7 ${FOR_VISIT}|${FOR_VISIT},? ~6 ${PAYMENT_TAG}`,
   `(?:${ACCESS} ~2 (?:only (?:for|to|if|on|with|when)|tabhi)|only (?:show|share|allow)) ~9 ${MONEY}`,
   `${MONEY} ~5 (?:serious(?:ness)?|genuine|commitment)|${ACCESS} ~3 (?:(?:on|upon|against) payment|requires ~2 ${MONEY})`,
 );
 export const PAYMENT_THEN_VISIT = buildPhrase(
-  `${PAYMENT_TERM}.{0,60}\\b(?:then|after that|and (?:i|we|ill|get)|ph?ir|fir|tab(?:hi)?|uske baa?d),? ~7 ${ACCESS}`,
+  `${PAYMENT_TAG}${TEXT_GAP}(?:then|after that|and (?:i|we|ill|get)|ph?ir|fir|tab(?:hi)?|uske baa?d),? ~7 ${ACCESS}`,
   `${ACCESS} ~6 (?:after|once|as soon as) ~3 ${MONEY}`,
-  `(?:(?:after|once|as soon as) ~3 ${MONEY}|${MONEY} ~1 (?:ke? baa?d|\\w{1,6}te hi|ho jaa?ye|\\w{1,5}oge))[^.]{0,50}${ACCESS}`,
-  `${PAYMENT_TERM}.{0,60}(?:${VISIT} ~3 (?:later|afterwards|after that|baa?d me(?:in)?)|baa?d me(?:in)? ~1 ${VISIT})`,
+  `(?:(?:after|once|as soon as) ~3 ${MONEY}|${MONEY} ~1 (?:ke? baa?d|\\w{1,6}te hi|ho jaa?ye|\\w{1,5}oge))${SENTENCE_GAP}${ACCESS}`,
+  `${PAYMENT_TAG}${TEXT_GAP}(?:${VISIT} ~3 (?:later|afterwards|after that|baa?d me(?:in)?)|baa?d me(?:in)? ~1 ${VISIT})`,
 );
 export const WITHOUT_PAYMENT = buildPhrase(
   `(?:without|unless|until|till|before|bina|jab tak) ~3 ${MONEY}|${MONEY} ~1 bina`,
@@ -73,7 +81,7 @@ export const WITHOUT_PAYMENT = buildPhrase(
 const GATE_PASS = buildPhrase('(?:gate|entry|visit(?:ing|ors?)?) ?(?:pass|card|id)(?! access)');
 export const VISIT_FEE = buildPhrase(
   '(?:visit(?:ing|ors?)?|viewing|showing|inspection|entry|dekhne k[aei]|dikhane k[aei]) (?:fees?|charges?|deposit|amount|token)',
-  `${GATE_PASS}.{0,50}${MONEY}|${MONEY} ~7 ${GATE_PASS}`,
+  `${GATE_PASS}${TEXT_GAP}${MONEY}|${MONEY} ~7 ${GATE_PASS}`,
   `(?:fees?|charges?|amount|token|deposit) ~2 (?:for|per) ~2 (?:visit(?:ing)?|viewing|showing|seeing)|${MONEY} per visit`,
 );
 const PRESSURE = buildPhrase(
@@ -86,8 +94,10 @@ const COMPETITION = buildPhrase(
   'otherwise|or else|[wv]arna|(?:chala|nikal) jaa?yega|last (?:room|bed|chance)|will be gone',
 );
 export const URGENT_PAYMENT = buildPhrase(
-  `(?=${PAYMENT_TERM})\\w+ ~9 ${PRESSURE}|(?=${PRESSURE})(?:\\w+ ){0,7}${PAYMENT_TERM}`,
-  `${PAYMENT_TERM}.{0,60}${COMPETITION}|${COMPETITION}.{0,60}${PAYMENT_TERM}`,
+  `${PAYMENT_TAG} ~7 ${PRESSURE}|${PRESSURE} ~6 ${PAYMENT_TAG}`,
+  `${MONEY} (?:first(?! (?:month|floor))|to (?:hold|block|reserve|book|secure))|(?:first|pe?a?he?le) ${MONEY}`,
+  `(?:reserve|book|block) ~3 (?:with|for) ~1 ${MONEY}`,
+  `${PAYMENT_TAG}${TEXT_GAP}${COMPETITION}|${COMPETITION}${TEXT_GAP}${PAYMENT_TAG}`,
 );
 /** Ties a payment to a visit, an agreement or a running tenancy. */
 export const ORDINARY_PAYMENT = buildPhrase(
@@ -110,7 +120,7 @@ export const RECEIVE_MONEY = buildPhrase(
 );
 export const SCAN_REQUEST = buildPhrase(
   'scan ~3 (?:q ?r|qrcode|code|bar ?code)|scan (?:it|this|and|kar\\w{0,3}|kr\\w{0,3}|kijiye)',
-  `${MONEY} ~4 (?:this|below|attached) (?:qr|scanner)|(?:qr|scanner) ~1 (?:pe|par)|(?:my|this) qr[^.]{0,30}${MONEY}`,
+  `${MONEY} ~4 (?:this|below|attached) (?:qr|scanner)|(?:qr|scanner) ~1 (?:pe|par)|(?:my|this) qr${SENTENCE_GAP}${MONEY}`,
 );
 /** Where a code or a scan has an ordinary use. */
 export const ON_PREMISES = buildPhrase(
@@ -148,7 +158,7 @@ export const AWAY = buildPhrase(
 );
 export const KEYS_BY_POST = buildPhrase(
   `(?:courier(?:ed|ing)?|parcel|post|ship|mail|dispatch|deliver) ~3 ${KEYS}|(?:dhl|fedex|airbnb) ~4 ${KEYS}`,
-  `${KEYS}.{0,50}(?:courier|mail|ship|post) (?:it|them)|${KEYS} ~3 be sent|send ~2 ${KEYS} (?:after|once)`,
+  `${KEYS}${TEXT_GAP}(?:courier|mail|ship|post) (?:it|them)|${KEYS} ~3 be sent|send ~2 ${KEYS} (?:after|once)`,
   `${KEYS} ~7 (?:courier(?:ed)?|parcel|post(?:ed)?|shipped|mailed|dispatched|delivered|dhl|fedex|blue ?dart|dtdc)`,
 );
 export const REMOTE_DEAL = buildPhrase(

@@ -12,6 +12,10 @@ interface ScamPattern {
   excluded: RegExp[];
 }
 
+function compilePhrase(source: string, flags = ''): RegExp {
+  return new RegExp(`\\b(?:${source})\\b`, flags);
+}
+
 function createPattern(
   signal: ScamSignal,
   required: string[],
@@ -19,13 +23,13 @@ function createPattern(
 ): ScamPattern {
   return {
     signal,
-    required: required.map((source) => new RegExp(source)),
-    excluded: excluded.map((source) => new RegExp(source)),
+    required: required.map((source) => compilePhrase(source)),
+    excluded: excluded.map((source) => compilePhrase(source)),
   };
 }
 
 const SCAM_PATTERNS = [
-  createPattern('advance_payment', [`${phrases.MONEY}[^.,]{0,60},? ${phrases.BEFORE_VISIT}`]),
+  createPattern('advance_payment', [phrases.MONEY_BEFORE_VISIT]),
   createPattern(
     'advance_payment',
     [phrases.BEFORE_VISIT, phrases.PAYMENT_TERM],
@@ -56,17 +60,19 @@ const SCAM_PATTERNS = [
   ),
 ];
 
+/** Apostrophes, digit separators, currency words, and a "just" that starts no request. */
+const IGNORED_TEXT =
+  /['’]|(?<=\d),(?=\d)|(?<![a-z])(?:rs|inr)(?![a-z])|\bjust (?!pay|send|transfer|scan|share|tell)/g;
 const CLAUSE_END = /[,;:()–—]| - |\b(?:but|lekin|magar|just|bas|so)\b/;
-const harmlessClausePattern = new RegExp(phrases.HARMLESS_CLAUSE);
-const visitRefusedPattern = new RegExp(phrases.VISIT_REFUSED);
+const harmlessClausePattern = compilePhrase(phrases.HARMLESS_CLAUSE);
+const visitRefusedPattern = compilePhrase(phrases.VISIT_REFUSED);
+const paymentCommandPattern = compilePhrase(phrases.PAYMENT_COMMAND, 'g');
+const paymentTermPattern = compilePhrase(phrases.PAYMENT_TERM, 'g');
 
 /** Reduces each clause to words and single spaces: "Don't pay Rs.2,000/-" is "dont pay 2000". */
 function splitClauses(sentence: string): string[] {
   return normalizeText(sentence)
-    .replace(
-      /['’]|(?<=\d),(?=\d)|(?<![a-z])(?:rs|inr)(?![a-z])|\bjust (?!pay|send|transfer|scan|share|tell)/g,
-      '',
-    )
+    .replace(IGNORED_TEXT, '')
     .split(CLAUSE_END)
     .map((clause) => clause.replace(/\W+/g, ' ').trim());
 }
@@ -81,9 +87,13 @@ export function detectScamSignals(text: string): ScamSignal[] {
   const relevantText = splitSentences(text)
     .map((sentence) => splitClauses(sentence).filter(isRelevantClause).join(', '))
     .join('. ');
-  const isMatch = (pattern: RegExp): boolean => pattern.test(relevantText);
+  const taggedText = relevantText
+    .replace(paymentCommandPattern, phrases.PAYMENT_TAG)
+    .replace(paymentTermPattern, phrases.PAYMENT_TAG);
   const signals = SCAM_PATTERNS.filter(
-    ({ required, excluded }) => required.every(isMatch) && !excluded.some(isMatch),
+    ({ required, excluded }) =>
+      required.every((pattern) => pattern.test(relevantText) || pattern.test(taggedText)) &&
+      !excluded.some((pattern) => pattern.test(relevantText)),
   ).map((pattern) => pattern.signal);
   return [...new Set(signals)];
 }
