@@ -1,0 +1,6 @@
+export {
+  useCountOpenReportsQuery,
+  useCreateReportMutation,
+  useGetOpenReportsInfiniteQuery,
+  useResolveReportMutation,
+} from '../store/endpoints/reports';
