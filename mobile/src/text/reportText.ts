@@ -1,4 +1,4 @@
-import type { ReportReason } from '@barsati/domain';
+import type { ModerationAction, ReportReason, ReportTarget } from '@barsati/domain';
 
 import type { IconName } from '../components/ui';
 
@@ -8,4 +8,19 @@ export const REPORT_REASON_LABELS: Record<ReportReason, { label: string; icon: I
   offensive: { label: 'Offensive', icon: 'sad-outline' },
   spam: { label: 'Spam', icon: 'megaphone-outline' },
   other: { label: 'Something else', icon: 'help-circle-outline' },
+};
+
+export const REPORT_TARGET_LABELS: Record<ReportTarget['targetType'], string> = {
+  listing: 'Listing',
+  requirement: 'Requirement',
+  user: 'User',
+};
+
+export const MODERATION_ACTION_LABELS: Record<
+  ModerationAction,
+  { label: string; successMessage: string }
+> = {
+  hide_post: { label: 'Hide post', successMessage: 'Post hidden' },
+  suspend_user: { label: 'Suspend user', successMessage: 'User suspended' },
+  dismiss: { label: 'Dismiss', successMessage: 'Report dismissed' },
 };

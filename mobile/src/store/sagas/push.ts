@@ -1,8 +1,134 @@
-import type { SagaGenerator } from 'typed-redux-saga';
+import { pushTokenSchema, SECOND_MS } from '@barsati/domain';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { buffers } from 'redux-saga';
+import {
+  actionChannel,
+  call,
+  delay,
+  put,
+  race,
+  select,
+  take,
+  takeLeading,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import { z } from 'zod';
+
+import { toFailure } from '../../api/failure';
+import { applyTimeout } from '../../api/timeout';
 import type { Services } from '../../services/services';
+import { pushEndpoints } from '../endpoints/push';
+import { connectionRenewed, selectIsOffline } from '../slices/device';
+import {
+  profileReceived,
+  selectSessionStage,
+  selectSettings,
+  selectUserId,
+  sessionEnded,
+  sessionStarted,
+  settingsReceived,
+} from '../slices/session';
+import { DEVICE_SCOPE, loadValue, saveValue } from '../storage';
 import type { AccountFeature } from './accountFeature';
+import { forwardSubscription } from './consumeSubscription';
+import { runAndLogError } from './runAndLogError';
 
-export const pushFeature: AccountFeature = { *run() {} };
+const REGISTRATION_KEY = 'pushRegistration';
+const HAS_PROMPTED_KEY = 'hasPromptedForPush';
+const RETRY_DELAY_MS = 30 * SECOND_MS;
 
-/** Runs for the life of the app, signed in or not. */
-export function* watchPendingTokenRemoval(services: Services): SagaGenerator<void> {}
+const registrationSchema = z.object({ userId: z.string(), token: pushTokenSchema });
+type Registration = z.infer<typeof registrationSchema>;
+
+export const pushPromptRequested = createAction('push/promptRequested');
+const pushPromptAnswered = createAction('push/promptAnswered');
+const pushTokenChanged = createAction('push/tokenChanged');
+
+const isSyncTrigger = isAnyOf(
+  sessionStarted,
+  sessionEnded,
+  profileReceived,
+  settingsReceived,
+  connectionRenewed,
+  pushTokenChanged,
+  pushPromptAnswered,
+  pushEndpoints.requestPushPermission.matchFulfilled,
+);
+
+/** A stored registration of any account other than `userId` is a pending removal. */
+function* removeStaleRegistration(
+  userId: string | null,
+  { backend }: Services,
+): SagaGenerator<void> {
+  const registration = yield* call(() =>
+    loadValue(DEVICE_SCOPE, REGISTRATION_KEY, registrationSchema.nullable()),
+  );
+  if (!registration || registration.userId === userId) return;
+  yield* call(() => backend.callFunction('removePushToken', { token: registration.token }));
+  yield* call(saveValue, DEVICE_SCOPE, REGISTRATION_KEY, null);
+}
+
+/** Returns the registration that the server has confirmed, which the next call takes as `confirmed`. */
+function* syncRegistration(
+  confirmed: Registration | null,
+  services: Services,
+): SagaGenerator<Registration | null> {
+  const { backend, pushService } = services;
+  const stage = yield* select(selectSessionStage);
+  const userId = yield* select(selectUserId);
+  if (stage === 'starting' || (yield* select(selectIsOffline))) return confirmed;
+
+  yield* removeStaleRegistration(userId, services);
+  if (userId === null || stage !== 'ready') return null;
+  if ((yield* call(pushService.getPermission)) !== 'granted') return null;
+
+  // iOS does not settle this request while APNs is unreachable.
+  const token = yield* call(() => applyTimeout(pushService.register()));
+  const hasServerToken = (yield* select(selectSettings)).pushToken !== null;
+  if (hasServerToken && confirmed?.userId === userId && confirmed.token.value === token.value)
+    return confirmed;
+
+  // Stored first: the server can apply a request whose reply is lost.
+  yield* call(saveValue, DEVICE_SCOPE, REGISTRATION_KEY, { userId, token });
+  yield* call(() => backend.callFunction('setPushToken', { token }));
+  return { userId, token };
+}
+
+/**
+ * Runs for the life of the app, signed in or not. Accounts on one phone share a token, so this one
+ * loop sends removals and registrations in sequence.
+ */
+export function* watchPendingTokenRemoval(services: Services): SagaGenerator<void> {
+  const triggers = yield* actionChannel(isSyncTrigger, buffers.sliding(1));
+  let confirmed: Registration | null = null;
+  while (true) {
+    try {
+      confirmed = yield* syncRegistration(confirmed, services);
+      yield* take(triggers);
+    } catch (error) {
+      if (toFailure(error).reason === 'unknown') console.warn('Push registration failed', error);
+      yield* race([take(triggers), delay(RETRY_DELAY_MS)]);
+    }
+  }
+}
+
+/** Android allows a second prompt after a refusal, which is left for Notification settings. */
+function* showFirstPrompt({ pushService }: Services): SagaGenerator<void> {
+  if (yield* call(() => loadValue(DEVICE_SCOPE, HAS_PROMPTED_KEY, z.boolean()))) return;
+  if ((yield* call(pushService.getPermission)) !== 'requestable') return;
+  yield* call(pushService.requestPermission);
+  yield* call(saveValue, DEVICE_SCOPE, HAS_PROMPTED_KEY, true);
+  yield* put(pushPromptAnswered());
+}
+
+export const pushFeature: AccountFeature = {
+  *run(_userId, services) {
+    yield* takeLeading(pushPromptRequested, () =>
+      runAndLogError('The notification prompt', () => showFirstPrompt(services)),
+    );
+    yield* forwardSubscription(services.pushService.watchToken, () => pushTokenChanged());
+  },
+  *cleanUp(_userId, { pushService }) {
+    yield* call(pushService.dismissNotifications);
+  },
+};
