@@ -1,5 +1,8 @@
 import type { ShareService } from '../../mobile/src/services/share/shareService';
 
-export function createFakeShareService(): ShareService {
-  return {};
+export function createFakeShareService(): jest.Mocked<ShareService> {
+  return {
+    shareText: jest.fn().mockResolvedValue(undefined),
+    sharePhoto: jest.fn().mockResolvedValue(undefined),
+  };
 }
