@@ -36,3 +36,7 @@ export * from './time/durations';
 export * from './time/instant';
 export * from './listings/rentGuide';
 export * from './moderation/scamSignals';
+export * from './chat/conversationId';
+export * from './chat/visitForm';
+export * from './listings/listingForm';
+export * from './search/requirementFilterForm';

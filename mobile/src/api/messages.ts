@@ -1,7 +1,120 @@
-import type { FirebaseClients } from './clients';
+import {
+  getMessagesPath,
+  getProfilePath,
+  messageSchema,
+  parseDocument,
+  profileSchema,
+  timestampSchema,
+  type Message,
+  type Page,
+  type RefusalReason,
+} from '@barsati/domain';
+import {
+  collection,
+  doc,
+  documentId,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  serverTimestamp,
+  setDoc,
+  startAfter,
+  Timestamp,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore';
 
-export interface MessagesApi {}
+import type { FirebaseClients } from './clients';
+import { RequestError, toFailure } from './failure';
+import { fetchDocument, fetchSnapshots, type Subscription } from './reads';
+import { applyTimeout } from './timeout';
+
+export const MESSAGE_PAGE_SIZE = 30;
+
+export interface MessageCursor {
+  seconds: number;
+  nanoseconds: number;
+  id: string;
+}
+
+/** Newest first. */
+export interface MessagePage extends Page<Message, MessageCursor> {
+  /** This phone's writes that have no server timestamp yet. They are not among the items. */
+  pendingMessageIds: string[];
+}
+
+export interface MessagesApi {
+  /** The newest page. The rules deny this listener until the conversation exists. */
+  watchLatestMessages: (conversationId: string) => Subscription<MessagePage>;
+  fetchOlderMessages: (conversationId: string, cursor: MessageCursor) => Promise<MessagePage>;
+  /** Resolves once the server has the message. Repeating `message.id` sends nothing more. */
+  sendMessage: (conversationId: string, message: Omit<Message, 'createdAt'>) => Promise<void>;
+}
+
+function toCursor(snapshot: QueryDocumentSnapshot): MessageCursor {
+  return { ...timestampSchema.parse(snapshot.get('createdAt')), id: snapshot.id };
+}
+
+function toMessagePage(snapshots: QueryDocumentSnapshot[]): MessagePage {
+  const lastSnapshotOfFullPage = snapshots[MESSAGE_PAGE_SIZE - 1];
+  return {
+    items: snapshots
+      .filter(({ metadata }) => !metadata.hasPendingWrites)
+      .map((snapshot) => parseDocument(messageSchema, snapshot)),
+    pendingMessageIds: snapshots
+      .filter(({ metadata }) => metadata.hasPendingWrites)
+      .map(({ id }) => id),
+    nextCursor: lastSnapshotOfFullPage ? toCursor(lastSnapshotOfFullPage) : null,
+  };
+}
 
 export function createMessagesApi({ firestore }: FirebaseClients): MessagesApi {
-  return {};
+  function buildPageQuery(conversationId: string): Query {
+    return query(
+      collection(firestore, getMessagesPath(conversationId)),
+      orderBy('createdAt', 'desc'),
+      orderBy(documentId(), 'desc'),
+      limit(MESSAGE_PAGE_SIZE),
+    );
+  }
+
+  /** The rules give no reason. A block and an inactive recipient remain once the sender is active. */
+  async function fetchDenialReason(senderId: string): Promise<RefusalReason> {
+    const sender = await fetchDocument(doc(firestore, getProfilePath(senderId)), profileSchema);
+    if (sender === null || sender.deletedAt !== null) return 'account_deleted';
+    return sender.suspendedAt === null ? 'recipient_unavailable' : 'account_suspended';
+  }
+
+  return {
+    watchLatestMessages: (conversationId) => (onValue, onError) =>
+      onSnapshot(
+        buildPageQuery(conversationId),
+        { includeMetadataChanges: true },
+        (snapshot) => {
+          if (!snapshot.metadata.fromCache) onValue(toMessagePage(snapshot.docs));
+        },
+        onError,
+      ),
+    async fetchOlderMessages(conversationId, { seconds, nanoseconds, id }) {
+      const afterCursor = startAfter(new Timestamp(seconds, nanoseconds), id);
+      return toMessagePage(
+        await fetchSnapshots(query(buildPageQuery(conversationId), afterCursor)),
+      );
+    },
+    async sendMessage(conversationId, { id, senderId, body }) {
+      const reference = doc(firestore, getMessagesPath(conversationId), id);
+      try {
+        await applyTimeout(
+          setDoc(reference, { senderId, body, clientId: id, createdAt: serverTimestamp() }),
+        );
+      } catch (error) {
+        if (toFailure(error).reason !== 'not_allowed') throw error;
+        // The SDK replays an unacknowledged create, which the rules then deny as an update.
+        if ((await fetchDocument(reference, messageSchema)) !== null) return;
+        const reason = await fetchDenialReason(senderId);
+        throw new RequestError({ reason }, `The rules denied the creation of ${reference.path}`);
+      }
+    },
+  };
 }

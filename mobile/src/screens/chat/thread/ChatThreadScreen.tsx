@@ -1,3 +1,116 @@
-export function ChatThreadScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import type { FlatList } from 'react-native';
+
+import { OfflineBanner } from '../../../components/states/OfflineBanner';
+import { Banner, Button, EmptyState, Screen, ScreenHeader } from '../../../components/ui';
+import { useSendMessage } from '../../../hooks/messageQueue';
+import { useThread } from '../../../hooks/thread';
+import { useRecipient } from '../../../hooks/threadSubject';
+import type { ScreenProps } from '../../../navigation/routes';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { ThreadHeader } from './ThreadHeader';
+import { ThreadSheets, type ThreadSheetName } from './ThreadSheets';
+import type { TimelineItem } from './timeline';
+import { VisitSheet } from './VisitSheet';
+
+function UnavailableThread(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen header={<ScreenHeader title="Chat" />}>
+      <EmptyState illustration="chats" title="This chat is no longer available">
+        <Button
+          label="See your chats"
+          onPress={() => navigation.navigate('Home', { screen: 'Chats' }, { pop: true })}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function ChatThread({ conversationId }: { conversationId: string }): ReactElement {
+  const thread = useThread(conversationId);
+  const recipient = useRecipient(thread.subject);
+  const queueMessage = useSendMessage(conversationId, thread.subject);
+  const [openSheetName, setOpenSheetName] = useState<ThreadSheetName | null>(null);
+  const listRef = useRef<FlatList<TimelineItem>>(null);
+  if (thread.isUnavailable) return <UnavailableThread />;
+
+  const openVisitSheet = (): void => setOpenSheetName('visit');
+
+  function sendMessage(body: string): void {
+    queueMessage(body);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function renderFooter(): ReactElement {
+    if (recipient?.isDeleted)
+      return (
+        <Banner
+          tone="neutral"
+          icon="lock-closed-outline"
+          message="This account was deleted, so you can't reply."
+        />
+      );
+    if (recipient?.isBlocked) {
+      const action = { label: 'Unblock', onPress: () => setOpenSheetName('block') };
+      return (
+        <Banner
+          tone="neutral"
+          icon="hand-left-outline"
+          message="You blocked this user."
+          action={action}
+        />
+      );
+    }
+    return (
+      <Composer conversationId={conversationId} onSend={sendMessage} onPlanVisit={openVisitSheet} />
+    );
+  }
+
+  return (
+    <Screen
+      background="surface"
+      header={
+        <ThreadHeader
+          thread={thread}
+          recipient={recipient}
+          onOpenMenu={() => setOpenSheetName('menu')}
+        />
+      }
+      footer={renderFooter()}
+      className="border-t border-border bg-background"
+    >
+      <OfflineBanner message="Messages send when you reconnect." className="mx-4 my-2" />
+      <MessageList
+        ref={listRef}
+        thread={thread}
+        canSend={recipient?.isReachable ?? true}
+        onSend={sendMessage}
+        onPlanVisit={openVisitSheet}
+        onReport={() => setOpenSheetName('report')}
+      />
+      <VisitSheet
+        isOpen={openSheetName === 'visit'}
+        onClose={() => setOpenSheetName(null)}
+        thread={thread}
+      />
+      {recipient && (
+        <ThreadSheets
+          thread={thread}
+          recipient={recipient}
+          openSheetName={openSheetName}
+          onChangeSheet={setOpenSheetName}
+          onSend={sendMessage}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactElement {
+  const { conversationId } = route.params;
+  // A tapped push can change the id of a mounted screen, and the key resets its sheets and scrolling.
+  return <ChatThread key={conversationId} conversationId={conversationId} />;
 }

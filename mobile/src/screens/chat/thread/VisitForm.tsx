@@ -1,0 +1,65 @@
+import { visitFormSchema, type VisitFormOutput } from '@barsati/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { FailureBanner } from '../../../components/states/FailureBanner';
+import { OfflineBanner } from '../../../components/states/OfflineBanner';
+import { Button, DateField, TimeField } from '../../../components/ui';
+import { useToday } from '../../../hooks/clock';
+import { useIsOffline } from '../../../hooks/device';
+import { useFieldProps } from '../../../hooks/forms';
+import type { Thread } from '../../../hooks/thread';
+import { useProposeVisitMutation } from '../../../hooks/visits';
+import { playLightHaptic } from '../../../services/haptics';
+
+interface VisitFormProps {
+  thread: Thread;
+  submitLabel: string;
+  onProposed: () => void;
+}
+
+export function VisitForm({ thread, submitLabel, onProposed }: VisitFormProps): ReactElement {
+  const today = useToday();
+  const isOffline = useIsOffline();
+  const [proposeVisit, { isLoading, error }] = useProposeVisitMutation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(visitFormSchema),
+    defaultValues: { date: '', time: '' },
+  });
+  const dateField = useFieldProps(control, 'date');
+  const timeField = useFieldProps(control, 'time');
+
+  async function submitProposal({ startsAt }: VisitFormOutput): Promise<void> {
+    const result = await proposeVisit({
+      conversationId: thread.conversationId,
+      visitId: randomUUID(),
+      startsAt,
+      isNewConversation: thread.conversation === undefined,
+    });
+    if (result.error) return;
+    playLightHaptic();
+    onProposed();
+  }
+
+  return (
+    <>
+      <DateField label="Date" placeholder="Choose a day" minimumDate={today} {...dateField} />
+      <TimeField
+        label="Time"
+        placeholder="Choose an hour"
+        hint="Once it's confirmed, you both get a reminder."
+        {...timeField}
+      />
+      <OfflineBanner message="Connect to plan a visit." />
+      <FailureBanner error={error} />
+      <Button
+        label={submitLabel}
+        isBusy={isLoading}
+        isDisabled={isOffline}
+        onPress={handleSubmit(submitProposal)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { getUnreadCount } from '@barsati/domain';
+import { all, put, race, take, takeLatest, type SagaGenerator } from 'typed-redux-saga';
+
+import type { Backend } from '../../../api/backend';
+import { CONVERSATION_FILTERS, type ConversationFilter } from '../../../api/conversations';
+import {
+  conversationsReceived,
+  selectConversationList,
+  selectRequestedCount,
+  totalUnreadCountReceived,
+} from '../../slices/conversations';
+import { conversationReceived } from '../../slices/threads';
+import { forwardSubscription } from '../consumeSubscription';
+import { retryUntilAnswered } from './retryUntilAnswered';
+import { runOnChange } from './runOnChange';
+
+/** A page raises the listener's limit. With cursors, a reordered conversation could repeat or vanish. */
+function watchList(
+  userId: string,
+  backend: Backend,
+  filter: ConversationFilter,
+): SagaGenerator<void> {
+  return runOnChange(
+    (state) => selectRequestedCount(state, filter),
+    function* (maxCount) {
+      if (maxCount === 0) return;
+      yield* forwardSubscription(
+        backend.conversations.watchConversations(userId, filter, maxCount),
+        (conversations) => conversationsReceived({ filter, list: { conversations, maxCount } }),
+      );
+    },
+  );
+}
+
+/** The open thread can be beyond the list's limit, so each change to its conversation recounts. */
+function* countUnreadOnServer(userId: string, backend: Backend): SagaGenerator<void> {
+  function* recount(): SagaGenerator<void> {
+    const outcome = yield* retryUntilAnswered(() =>
+      backend.conversations.fetchTotalUnreadCount(userId),
+    );
+    if ('result' in outcome) yield* put(totalUnreadCountReceived(outcome.result));
+  }
+
+  yield* takeLatest(conversationReceived, recount);
+  yield* race([recount(), take(conversationReceived)]);
+}
+
+function watchTotalUnreadCount(userId: string, backend: Backend): SagaGenerator<void> {
+  return runOnChange(
+    (state) => selectConversationList(state, 'unread'),
+    function* (list) {
+      if (list === undefined) return;
+      if (list.conversations.length === list.maxCount)
+        return yield* countUnreadOnServer(userId, backend);
+      const totalCount = list.conversations.reduce(
+        (sum, conversation) => sum + getUnreadCount(conversation, userId),
+        0,
+      );
+      yield* put(totalUnreadCountReceived(totalCount));
+    },
+  );
+}
+
+export function* watchConversationLists(userId: string, backend: Backend): SagaGenerator<void> {
+  yield* all([
+    watchTotalUnreadCount(userId, backend),
+    ...CONVERSATION_FILTERS.map((filter) => watchList(userId, backend, filter)),
+  ]);
+}
