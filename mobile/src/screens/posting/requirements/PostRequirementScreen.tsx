@@ -1,3 +1,92 @@
-export function PostRequirementScreen(): null {
-  return null;
+import { MAX_ACTIVE_REQUIREMENTS, type RequirementFormValues } from '@barsati/domain';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+
+import { LoadingState } from '../../../components/states/LoadingState';
+import { Button, EmptyState, Screen, ScreenHeader, useToast } from '../../../components/ui';
+import { usePushPermissionRequest } from '../../../hooks/push';
+import {
+  useActiveRequirementCount,
+  useGetOwnRequirementsQuery,
+  useMatchViewer,
+  usePublishRequirementMutation,
+} from '../../../hooks/requirements';
+import { useCurrentSearch } from '../../../hooks/searchCriteria';
+import type { ScreenProps } from '../../../navigation/routes';
+import { FAILURE_MESSAGES } from '../../../text/failureMessages';
+import { RequirementForm } from './RequirementForm';
+import { RequirementFormSkeleton } from './RequirementFormSkeleton';
+
+/** The profile's tags and budget, and the searched locality unless it is a whole city. */
+function usePrefilledValues(): RequirementFormValues {
+  const { tags, budget } = useMatchViewer();
+  const { city, ...locality } = useCurrentSearch().center;
+  return {
+    localities: locality.name === city ? [] : [locality],
+    budgetMin: budget?.min ?? '',
+    budgetMax: budget?.max ?? '',
+    moveInDate: '',
+    propertyType: null,
+    occupancy: null,
+    lifestyleTags: tags,
+    note: '',
+  };
+}
+
+export function PostRequirementScreen({
+  navigation,
+}: ScreenProps<'PostRequirement'>): ReactElement {
+  const showToast = useToast();
+  const requestPushPermission = usePushPermissionRequest();
+  const defaultValues = usePrefilledValues();
+  const ownRequirementsQuery = useGetOwnRequirementsQuery();
+  const activeCount = useActiveRequirementCount();
+  const [publishRequirement, mutation] = usePublishRequirementMutation();
+  const [requirementId] = useState(randomUUID);
+
+  // Once open, the form stays open, so that a later change of `activeCount` discards no input.
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  if (!isFormOpen && activeCount !== undefined && activeCount < MAX_ACTIVE_REQUIREMENTS)
+    setIsFormOpen(true);
+
+  const openMyRequirements = (): void => navigation.popTo('MyRequirements');
+
+  function handlePublished(): void {
+    showToast({ message: 'Your requirement is live' });
+    openMyRequirements();
+    requestPushPermission();
+  }
+
+  const header = <ScreenHeader title="Post Requirement" />;
+  if (isFormOpen) {
+    return (
+      <RequirementForm
+        header={header}
+        defaultValues={defaultValues}
+        submitLabel="Publish"
+        mutation={mutation}
+        onSubmit={(requirement) =>
+          publishRequirement({ requirementId, requirement, isRetry: mutation.isError })
+        }
+        onSaved={handlePublished}
+      />
+    );
+  }
+  return (
+    <Screen background="surface" header={header} isScrollable>
+      {activeCount === undefined ? (
+        <LoadingState query={ownRequirementsQuery}>
+          <RequirementFormSkeleton />
+        </LoadingState>
+      ) : (
+        <EmptyState
+          illustration="posts"
+          title="You've reached the limit"
+          message={FAILURE_MESSAGES.requirement_limit_reached}
+        >
+          <Button label="My Requirements" onPress={openMyRequirements} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
 }

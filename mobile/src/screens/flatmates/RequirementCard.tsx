@@ -1,0 +1,79 @@
+import {
+  computeMatchFactors,
+  computeMatchScore,
+  summarizeRequirement,
+  type Requirement,
+} from '@barsati/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { MatchTagList } from '../../components/people/MatchTagList';
+import { RequirementFacts } from '../../components/people/RequirementFacts';
+import { UserAvatar } from '../../components/people/UserAvatar';
+import { Card, PressableArea, ProgressRing, Skeleton, Text } from '../../components/ui';
+import { usePublicProfile } from '../../hooks/profiles';
+import { useMatchViewer } from '../../hooks/requirements';
+import { joinDetails } from '../../text/formats';
+import { describeSeeker, formatMoveIn } from '../../text/requirementText';
+import { getMatchPost } from './getMatchPost';
+
+const MAX_CARD_TAGS = 4;
+
+interface RequirementCardProps {
+  requirement: Requirement;
+  today: string;
+}
+
+export const RequirementCard = memo(function RequirementCard({
+  requirement,
+  today,
+}: RequirementCardProps): ReactElement {
+  const navigation = useNavigation();
+  const viewer = useMatchViewer();
+  const { profile, displayName } = usePublicProfile(requirement.userId);
+  const post = getMatchPost(requirement);
+  const score = computeMatchScore(viewer, post);
+  const caption = describeSeeker(requirement, profile);
+  const label = joinDetails([
+    displayName,
+    `${score}% match`,
+    caption,
+    summarizeRequirement(requirement).subtitle,
+    `Move-in ${formatMoveIn(requirement, today)}`,
+  ]);
+
+  return (
+    <Card padding="none" className="mb-3">
+      <PressableArea
+        role="link"
+        label={label}
+        onPress={() => navigation.navigate('RequirementDetail', { requirementId: requirement.id })}
+        className="gap-3 p-4"
+      >
+        <View className="flex-row items-center gap-3">
+          <UserAvatar profile={profile} size={52} />
+          <View className="flex-1">
+            {displayName === undefined ? (
+              <Skeleton className="my-1 h-4 w-2/3 rounded-full" />
+            ) : (
+              <Text variant="heading" numberOfLines={2}>
+                {displayName}
+              </Text>
+            )}
+            <Text variant="caption" color="muted">
+              {caption}
+            </Text>
+          </View>
+          <ProgressRing percent={score} />
+        </View>
+        <RequirementFacts requirement={requirement} today={today} />
+        <MatchTagList
+          tags={post.tags}
+          sharedTags={computeMatchFactors(viewer, post).sharedTags}
+          maxTagCount={MAX_CARD_TAGS}
+        />
+      </PressableArea>
+    </Card>
+  );
+});

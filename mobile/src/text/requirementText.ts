@@ -1,0 +1,65 @@
+import {
+  computeMatchFactors,
+  formatRupees,
+  getPropertyNoun,
+  type MatchPost,
+  type MatchViewer,
+  type Profile,
+  type Requirement,
+} from '@barsati/domain';
+
+import { formatCount, formatShortDate, joinDetails } from './formats';
+import { GENDER_LABELS, OCCUPANCY_LABELS, OCCUPATION_LABELS, PROPERTY_TYPE_LABELS } from './labels';
+
+/** "Woman · Student". The occupation "Other" says nothing, so it is left out. */
+export function describeAuthor({ gender }: Requirement, profile: Profile | undefined): string {
+  const occupation = profile?.occupation ?? 'other';
+  return joinDetails([
+    gender && GENDER_LABELS[gender].label,
+    occupation !== 'other' && OCCUPATION_LABELS[occupation].label,
+  ]);
+}
+
+/** "Student · wants a PG" */
+export function describeSeeker(requirement: Requirement, profile: Profile | undefined): string {
+  const author = describeAuthor(requirement, profile);
+  return joinDetails([
+    author,
+    `${author === '' ? 'Wants' : 'wants'} ${getPropertyNoun(requirement.propertyType)}`,
+  ]);
+}
+
+/** "PG, shared" */
+export function describeRequiredType({ propertyType, occupancy }: Requirement): string {
+  const type = propertyType === null ? 'Any type' : PROPERTY_TYPE_LABELS[propertyType].label;
+  return occupancy === null ? type : `${type}, ${OCCUPANCY_LABELS[occupancy].label.toLowerCase()}`;
+}
+
+export function formatLocalities({ localities }: Requirement): string {
+  return localities.map(({ name }) => name).join(', ');
+}
+
+/** An active requirement whose date has come reads "Now". */
+export function formatMoveIn(
+  { status, moveInDate }: Pick<Requirement, 'status' | 'moveInDate'>,
+  today: string,
+  formatDate = formatShortDate,
+): string {
+  return status === 'active' && moveInDate <= today ? 'Now' : formatDate(moveInDate);
+}
+
+export function describeTagMatch(viewer: MatchViewer, post: MatchPost): string {
+  if (viewer.tags.length === 0) return "You haven't added your habits";
+  if (post.tags.length === 0) return "They haven't added their habits";
+  const { sharedTags, totalTagCount } = computeMatchFactors(viewer, post);
+  if (sharedTags.length === 0) return 'No habits in common';
+  return `${sharedTags.length} of ${formatCount(totalTagCount, 'habit')} in common`;
+}
+
+export function describeBudgetMatch(viewer: MatchViewer, post: MatchPost): string {
+  const { budgetGap } = computeMatchFactors(viewer, post);
+  if (viewer.budget === null || budgetGap === null) return "You haven't added your budget";
+  if (budgetGap === 0)
+    return post.budget.min === post.budget.max ? 'Within your budget' : 'Your budgets overlap';
+  return `${formatRupees(budgetGap)} ${post.budget.min > viewer.budget.max ? 'above' : 'below'} your budget`;
+}

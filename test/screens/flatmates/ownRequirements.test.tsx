@@ -1,0 +1,197 @@
+import { DAY_MS, getCalendarDate, MAX_ACTIVE_REQUIREMENTS } from '@barsati/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { seedUser } from '../../../dev/factories/documents';
+import { admin } from '../../support/admin';
+import {
+  enterText,
+  openMeRow,
+  openTab,
+  pressButton,
+  pressLink,
+  pressRadio,
+} from '../../support/interactions';
+import { setUpTestApp } from '../../support/testApp';
+
+const app = setUpTestApp();
+const LIMIT_MESSAGE = /at most 3 active requirements/;
+const ACTIVE_REQUIREMENTS_AT_LIMIT = Array.from({ length: MAX_ACTIVE_REQUIREMENTS }, () => ({}));
+
+async function openMyRequirements(requirementOverrides: object[] = []) {
+  const user = await seedUser(admin);
+  await Promise.all(
+    requirementOverrides.map((overrides) => app.seedRequirement({ userId: user.id, ...overrides })),
+  );
+  await app.launch(user);
+  await openMeRow('My Requirements');
+  return user;
+}
+
+async function openForm() {
+  const user = await app.launchAsNewUser({
+    lifestyleTags: ['veg'],
+    settings: { budgetMin: 6000, budgetMax: 9000 },
+  });
+  await openTab('Flatmates');
+  await pressButton('Post a requirement');
+  return user;
+}
+
+async function chooseMoveInDate(dayOffset: number) {
+  await pressButton('Move-in date');
+  fireEvent(
+    await screen.findByLabelText('Date picker'),
+    'valueChange',
+    {},
+    new Date(Date.now() + dayOffset * DAY_MS),
+  );
+  await pressButton('Done');
+}
+
+async function fillRequiredFields() {
+  await pressButton('Add locality');
+  await pressButton('HSR Layout');
+  await chooseMoveInDate(10);
+}
+
+async function readRequirements(user: { id: string }) {
+  const { docs } = await admin.firestore
+    .collection('requirements')
+    .where('userId', '==', user.id)
+    .get();
+  return docs.map((snapshot) => snapshot.data());
+}
+
+/** The next call of `functionName` reaches the server, and its response is lost. */
+function dropNextResponse(functionName: string) {
+  const originalFetch = globalThis.fetch;
+  globalThis.fetch = async (input, init) => {
+    const response = await originalFetch(input, init);
+    if (!String(input).endsWith(`/${functionName}`)) return response;
+    globalThis.fetch = originalFetch;
+    throw new TypeError('Network request failed');
+  };
+}
+
+describe('Post Requirement', () => {
+  test("publishes with the profile's tags and budget, opens My Requirements and asks for push", async () => {
+    const user = await openForm();
+    await fillRequiredFields();
+    await pressRadio('PG');
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText('Looking for a PG')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 3 active')).toBeOnTheScreen();
+    expect(await readRequirements(user)).toMatchObject([
+      {
+        budgetMin: 6000,
+        budgetMax: 9000,
+        lifestyleTags: ['veg'],
+        localities: [{ name: 'HSR Layout' }],
+      },
+    ]);
+    await waitFor(() => expect(app.device.pushService.state.promptCount).toBe(1));
+  });
+
+  test('shows the error of each invalid field', async () => {
+    await openForm();
+    await enterText('Minimum budget', '20000');
+    await pressButton('Publish');
+
+    expect(await screen.findByText('Add at least one locality')).toBeOnTheScreen();
+    expect(screen.getByText('Maximum must be at least the minimum')).toBeOnTheScreen();
+    expect(screen.getByRole('alert', { name: /Choose a date/ })).toBeOnTheScreen();
+  });
+
+  test('a retry after a lost response leaves one requirement, with the latest input', async () => {
+    const user = await openForm();
+    await fillRequiredFields();
+    dropNextResponse('publishRequirement');
+    await pressButton('Publish');
+    await screen.findByText(/We couldn't reach Barsati/);
+    expect(await readRequirements(user)).toHaveLength(1);
+
+    await enterText('Note (optional)', 'Near the metro');
+    await pressButton('Publish');
+
+    await screen.findByText('1 of 3 active');
+    expect(await readRequirements(user)).toMatchObject([{ note: 'Near the metro' }]);
+  });
+
+  test('keeps typed text offline, and asks before discarding it', async () => {
+    await openForm();
+    await enterText('Note (optional)', 'Near the metro');
+    app.setOffline(true);
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+
+    await pressButton('Go back');
+    await pressButton('Keep editing');
+
+    expect(await screen.findByDisplayValue('Near the metro')).toBeOnTheScreen();
+  });
+
+  test('states the limit before the form', async () => {
+    await openMyRequirements(ACTIVE_REQUIREMENTS_AT_LIMIT);
+
+    await pressButton('Post a requirement');
+
+    expect(await screen.findByText(LIMIT_MESSAGE)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Publish' })).not.toBeOnTheScreen();
+  });
+
+  test('keeps the form when another phone reaches the limit first', async () => {
+    const user = await openForm();
+    await fillRequiredFields();
+    await Promise.all(
+      ACTIVE_REQUIREMENTS_AT_LIMIT.map(() => app.seedRequirement({ userId: user.id })),
+    );
+
+    await pressButton('Publish');
+    await pressButton('Manage');
+    await screen.findByText('3 of 3 active');
+    await pressButton('Go back');
+
+    expect(await screen.findByRole('button', { name: 'Remove HSR Layout' })).toBeOnTheScreen();
+  });
+});
+
+describe('My Requirements', () => {
+  test('closes a requirement, with Undo', async () => {
+    await openMyRequirements([{}]);
+
+    await pressButton('Close requirement');
+    expect(await screen.findByText('Closed')).toBeOnTheScreen();
+
+    await pressButton('Undo');
+    expect(await screen.findByText('Active')).toBeOnTheScreen();
+  });
+
+  test('refuses to reopen past the limit', async () => {
+    await openMyRequirements([...ACTIVE_REQUIREMENTS_AT_LIMIT, { status: 'closed' }]);
+
+    await pressButton('Reopen requirement');
+
+    expect(await screen.findByText(LIMIT_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText('Closed')).toBeOnTheScreen();
+  });
+
+  test('edits a requirement whose move-in date has passed, from its detail', async () => {
+    await openMyRequirements([{ moveInDate: getCalendarDate(Date.now() - 5 * DAY_MS) }]);
+    await pressLink(/Looking for a place/);
+    await screen.findByText('Your requirement');
+
+    await pressButton('Edit');
+    await enterText('Maximum budget', '18k');
+    await pressButton('Save');
+
+    expect(await screen.findByText('₹8,000 – ₹18,000')).toBeOnTheScreen();
+  });
+
+  test('explains a hidden requirement, and offers no Edit or Reopen', async () => {
+    await openMyRequirements([{ status: 'hidden', hiddenReason: 'spam' }]);
+
+    expect(await screen.findByText('This post is hidden')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Edit|Reopen/ })).not.toBeOnTheScreen();
+  });
+});
