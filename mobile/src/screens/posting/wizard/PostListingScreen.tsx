@@ -1,3 +1,85 @@
-export function PostListingScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+
+import { OfflineBanner } from '../../../components/states/OfflineBanner';
+import { Banner } from '../../../components/ui';
+import { useIsOffline } from '../../../hooks/device';
+import { useInitialDraft } from '../../../hooks/draft';
+import { useIsAtListingLimit, useListingSubmission } from '../../../hooks/listingSubmission';
+import { usePushPermissionRequest } from '../../../hooks/push';
+import type { ScreenProps } from '../../../navigation/routes';
+import { FAILURE_MESSAGES } from '../../../text/failureMessages';
+import { DiscardDraftSheet } from './DiscardDraftSheet';
+import { DraftSaveFailureBanner, DraftSaveLabel } from './DraftSaveStatus';
+import { ListingWizard } from './ListingWizard';
+import { useDraftAutosave } from './useDraftAutosave';
+import { useListingWizard } from './useListingWizard';
+import { useSubmissionSuccess } from './useSubmissionSuccess';
+
+interface DraftWizardProps {
+  onOpenMyListings: () => void;
+  onDiscarded: () => void;
+}
+
+function DraftWizard({ onOpenMyListings, onDiscarded }: DraftWizardProps): ReactElement {
+  const { initialDraft, isResumed } = useInitialDraft();
+  const { listingId } = initialDraft;
+  const wizard = useListingWizard(initialDraft);
+  const submission = useListingSubmission('publish', listingId);
+  const isAtLimit = useIsAtListingLimit(listingId);
+  const isOffline = useIsOffline();
+  const requestPushPermission = usePushPermissionRequest();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  useDraftAutosave(listingId, wizard);
+  useSubmissionSuccess(submission, 'Your listing is live', () => {
+    onOpenMyListings();
+    requestPushPermission();
+  });
+
+  const limitBanner = isAtLimit && (
+    <Banner
+      icon="information-circle-outline"
+      message={FAILURE_MESSAGES.listing_limit_reached}
+      action={{ label: 'My Listings', onPress: onOpenMyListings }}
+    />
+  );
+
+  return (
+    <ListingWizard
+      listingId={listingId}
+      wizard={wizard}
+      submission={submission}
+      headerStatus={<DraftSaveLabel />}
+      submitLabel="Publish"
+      isSubmitDisabled={isOffline || isAtLimit}
+      submitNotice={limitBanner || <OfflineBanner message="Connect to publish your draft." />}
+    >
+      <DraftSaveFailureBanner />
+      {!wizard.isLastStep && limitBanner}
+      {isResumed && wizard.step === initialDraft.step && (
+        <Banner
+          tone="neutral"
+          icon="document-text-outline"
+          message="Continuing your draft"
+          action={{ label: 'Start over', onPress: () => setIsConfirmingDiscard(true) }}
+        />
+      )}
+      <DiscardDraftSheet
+        isOpen={isConfirmingDiscard}
+        onClose={() => setIsConfirmingDiscard(false)}
+        onDiscarded={onDiscarded}
+      />
+    </ListingWizard>
+  );
+}
+
+export function PostListingScreen({ navigation }: ScreenProps<'PostListing'>): ReactElement {
+  const [discardCount, setDiscardCount] = useState(0);
+  return (
+    <DraftWizard
+      key={discardCount}
+      onOpenMyListings={() => navigation.popTo('MyListings')}
+      onDiscarded={() => setDiscardCount(discardCount + 1)}
+    />
+  );
 }

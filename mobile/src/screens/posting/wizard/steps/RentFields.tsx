@@ -1,0 +1,72 @@
+import { getRentUnitLabel, termsStepSchema } from '@barsati/domain';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { RentGuideCard } from '../../../../components/listings/RentGuideCard';
+import { DateField, FormTextField } from '../../../../components/ui';
+import { useToday } from '../../../../hooks/clock';
+import { useFieldProps } from '../../../../hooks/forms';
+import type { ListingForm } from '../useListingWizard';
+
+const AMOUNT_INPUT_PROPS = {
+  prefix: '₹',
+  keyboardType: 'number-pad',
+  returnKeyType: 'done',
+} as const;
+
+export function RentFields({
+  form,
+  listingId,
+}: {
+  form: ListingForm;
+  listingId: string;
+}): ReactElement {
+  const { control } = form;
+  const today = useToday();
+  const dateField = useFieldProps(control, 'availableFrom');
+  // The limit of the deposit depends on the rent.
+  const { field: rentField } = useController({
+    control,
+    name: 'rent',
+    rules: { deps: ['deposit'] },
+  });
+  const {
+    lat,
+    lng,
+    propertyType,
+    occupancy,
+    peoplePerRoom = null,
+    bedroomCount = null,
+  } = form.getValues();
+  const subject = { lat, lng, propertyType, occupancy, peoplePerRoom, bedroomCount };
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="rent"
+        label={`Rent ${getRentUnitLabel(subject).replace('/', 'per ')}`}
+        {...AMOUNT_INPUT_PROPS}
+      />
+      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+        <FormTextField
+          control={control}
+          name="deposit"
+          label="Deposit"
+          placeholder="0"
+          className="grow basis-40"
+          {...AMOUNT_INPUT_PROPS}
+        />
+        <View className="grow basis-40">
+          <DateField label="Available from" minimumDate={today} {...dateField} />
+        </View>
+      </View>
+      <RentGuideCard
+        subject={subject}
+        rent={termsStepSchema.shape.rent.safeParse(rentField.value).data ?? null}
+        excludedListingId={listingId}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { enterText, pressButton, pressRadio } from './interactions';
+import type { setUpTestApp } from './testApp';
+
+type TestApp = ReturnType<typeof setUpTestApp>;
+
+export const waitForStep = (stepNumber: number) => screen.findByText(`Step ${stepNumber} of 4`);
+
+/** Presses Next and waits for step `stepNumber`. */
+export async function advanceToStep(stepNumber: number) {
+  await pressButton('Next');
+  await waitForStep(stepNumber);
+}
+
+export async function completeBasicsStep({
+  propertyType = 'Room',
+  occupancy = 'Single',
+  furnishing = 'Semi',
+} = {}) {
+  await pressRadio(propertyType);
+  await pressRadio(occupancy);
+  await pressRadio(furnishing);
+  await advanceToStep(2);
+}
+
+export async function completeLocationStep({ locality = 'Koramangala' } = {}) {
+  await pressButton('Search for the address');
+  await enterText('Search localities', locality);
+  await pressButton(locality);
+  await pressButton('Confirm pin');
+  await advanceToStep(3);
+}
+
+export async function completeTermsStep({ rent = '12000' } = {}) {
+  await enterText(/^Rent per month/, rent);
+  await advanceToStep(4);
+}
+
+export const getPhotoCount = () => screen.queryAllByLabelText(/^Remove photo \d/).length;
+
+export async function addPhotos(app: TestApp, sampleNames: string[], sourceLabel = 'Gallery') {
+  const expectedCount = getPhotoCount() + sampleNames.length;
+  app.device.photoService.selectSamples(sampleNames);
+  await pressButton(sourceLabel);
+  await waitFor(() => expect(getPhotoCount()).toBe(expectedCount));
+}
+
+/** Opens the wizard from the Listings tab or My Listings and fills it in, without publishing. */
+export async function fillWizard(
+  app: TestApp,
+  { title = 'Sunny room', sampleNames = ['bedroom-1'], ...stepValues } = {},
+) {
+  await pressButton('Post a listing');
+  await completeBasicsStep(stepValues);
+  await completeLocationStep(stepValues);
+  await completeTermsStep(stepValues);
+  await addPhotos(app, sampleNames);
+  await enterText('Title', title);
+}
+
+export async function publishDraft() {
+  await pressButton('Publish');
+  await screen.findByRole('heading', { name: 'My Listings' });
+}
