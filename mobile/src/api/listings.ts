@@ -2,6 +2,7 @@ import {
   collectPage,
   computeCircleBounds,
   computeCoveringCells,
+  EMPTY_LISTING_FILTERS,
   getCandidateRentRange,
   getListingLocationPath,
   getListingPath,
@@ -9,6 +10,7 @@ import {
   listingSchema,
   matchesListingSearch,
   PAGE_SIZE,
+  RENT_GUIDE_RADIUS_KM,
   type Bounds,
   type Listing,
   type ListingFilters,
@@ -30,7 +32,10 @@ import type { FirebaseClients } from './clients';
 import { fetchDocument, fetchDocuments, fetchVisiblePost } from './reads';
 import { fetchSearchCandidates, type SearchCursor, type SearchQuery } from './searchQuery';
 
+const MAX_RENT_GUIDE_CANDIDATES = 80;
+
 export type ListingPage = Page<Listing, SearchCursor>;
+export type RentGuideArea = Pick<Listing, 'lat' | 'lng' | 'propertyType'>;
 
 interface ListingPageRequest {
   bounds: Bounds;
@@ -49,6 +54,8 @@ export interface ListingsApi {
   fetchOwnListings: (ownerId: string) => Promise<Listing[]>;
   /** Active listings in a box, newest first. */
   fetchListingPage: (request: ListingPageRequest) => Promise<ListingPage>;
+  /** The newest active listings of one type around a point. Apply `isComparableListing` to them. */
+  fetchComparableListings: (area: RentGuideArea) => Promise<Listing[]>;
   searchListings: (
     search: ListingSearch,
     excludedUserIds: string[],
@@ -58,7 +65,11 @@ export interface ListingsApi {
 
 function buildSearchQuery(
   firestore: Firestore,
-  { bounds, filters, publishedAfter }: ListingPageRequest,
+  {
+    bounds,
+    filters,
+    publishedAfter,
+  }: Pick<ListingPageRequest, 'bounds' | 'filters' | 'publishedAfter'>,
 ): SearchQuery<Listing> {
   const rentRange = getCandidateRentRange(filters);
   const constraints = [
@@ -108,6 +119,14 @@ export function createListingsApi({ firestore }: FirebaseClients): ListingsApi {
         listingSchema,
       ),
     fetchListingPage,
+    async fetchComparableListings(area) {
+      const searchQuery = buildSearchQuery(firestore, {
+        bounds: computeCircleBounds(area, RENT_GUIDE_RADIUS_KM),
+        filters: { ...EMPTY_LISTING_FILTERS, propertyTypes: [area.propertyType] },
+      });
+      const candidates = await fetchSearchCandidates(searchQuery, null, MAX_RENT_GUIDE_CANDIDATES);
+      return candidates.map(({ item }) => item);
+    },
     searchListings: (search, excludedUserIds, cursor) =>
       fetchListingPage({
         bounds: computeCircleBounds(search.center, search.radiusKm),

@@ -1,5 +1,53 @@
-import type { ListingSearch } from '@barsati/domain';
+import { isSameListingSearch, type ListingSearch } from '@barsati/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
-export function SaveSearchButton(_props: { search: ListingSearch; isCompact?: boolean }): null {
-  return null;
+import { useIsOffline } from '../../hooks/device';
+import { useGetSavedSearchesQuery, useSaveSearch } from '../../hooks/savedSearches';
+import { Button } from '../ui';
+
+const REGULAR_BUTTON = { label: 'Alert me when one is posted', variant: 'secondary' } as const;
+const COMPACT_BUTTON = { label: 'Alert me', variant: 'text', size: 'small' } as const;
+
+interface SaveSearchButtonProps {
+  search: ListingSearch;
+  isCompact?: boolean;
+}
+
+export function SaveSearchButton({
+  search,
+  isCompact = false,
+}: SaveSearchButtonProps): ReactElement {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const {
+    data: savedSearches = [],
+    isLoading,
+    isFetching,
+  } = useGetSavedSearchesQuery(undefined, {
+    refetchOnMountOrArgChange: false,
+  });
+  const { saveSearch, isSaving } = useSaveSearch();
+  const buttonProps = isCompact ? COMPACT_BUTTON : REGULAR_BUTTON;
+
+  if (savedSearches.some((savedSearch) => isSameListingSearch(savedSearch, search))) {
+    return (
+      <Button
+        {...buttonProps}
+        label="Alert is on"
+        accessibilityLabel="Alert is on. Manage alerts"
+        icon="notifications"
+        onPress={() => navigation.navigate('Saved')}
+      />
+    );
+  }
+  return (
+    <Button
+      {...buttonProps}
+      icon="notifications-outline"
+      isBusy={isSaving || (isFetching && !isLoading)}
+      isDisabled={isOffline}
+      onPress={() => saveSearch(search)}
+    />
+  );
 }

@@ -1,7 +1,58 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { SavedListingChange } from '../../api/savedListings';
+import { savedListingEndpoints } from '../endpoints/savedListings';
+
+interface SavedListingsState {
+  /** As the server has them, the most recently saved first. */
+  confirmedIds: string[];
+  /** Unacknowledged writes by request id, oldest first. Removing one rolls it back. */
+  pendingChanges: Record<string, SavedListingChange>;
+}
+
+function applyChange(listingIds: string[], { listingId, isSaved }: SavedListingChange): string[] {
+  if (listingIds.includes(listingId) === isSaved) return listingIds;
+  return isSaved ? [listingId, ...listingIds] : listingIds.filter((id) => id !== listingId);
+}
+
+const initialState: SavedListingsState = { confirmedIds: [], pendingChanges: {} };
+const { matchPending, matchFulfilled, matchRejected } = savedListingEndpoints.setListingSaved;
 
 export const savedListingsSlice = createSlice({
   name: 'savedListings',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    savedListingIdsReceived(state, { payload: listingIds }: PayloadAction<string[]>) {
+      // A listener also reports unacknowledged writes, so those listings keep their confirmed state.
+      state.confirmedIds = Object.values(state.pendingChanges)
+        .map(({ listingId }) => ({ listingId, isSaved: state.confirmedIds.includes(listingId) }))
+        .reduce(applyChange, listingIds);
+    },
+  },
+  extraReducers(builder) {
+    builder
+      .addMatcher(matchPending, (state, { meta }) => {
+        state.pendingChanges[meta.requestId] = meta.arg.originalArgs;
+      })
+      .addMatcher(matchFulfilled, (state, { meta }) => {
+        state.confirmedIds = applyChange(state.confirmedIds, meta.arg.originalArgs);
+        delete state.pendingChanges[meta.requestId];
+      })
+      .addMatcher(matchRejected, (state, { meta }) => {
+        delete state.pendingChanges[meta.requestId];
+      });
+  },
+  selectors: {
+    selectConfirmedSavedListingIds: (state) => state.confirmedIds,
+  },
 });
+
+export const { savedListingIdsReceived } = savedListingsSlice.actions;
+export const { selectConfirmedSavedListingIds } = savedListingsSlice.selectors;
+
+/** Includes the pending changes. */
+export const selectSavedListingIds = createSelector(
+  [savedListingsSlice.selectSlice],
+  ({ confirmedIds, pendingChanges }) =>
+    Object.values(pendingChanges).reduce(applyChange, confirmedIds),
+);

@@ -16,6 +16,7 @@ export function OwnerActions({ listing }: { listing: Listing }): ReactElement {
       <Button
         label="Edit"
         icon="create-outline"
+        variant="secondary"
         onPress={() => navigation.navigate('EditListing', { listingId: listing.id })}
         className="grow"
       />

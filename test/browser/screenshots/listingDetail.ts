@@ -1,0 +1,195 @@
+import { AMENITIES, CHARGE_TYPES, DAY_MS, HOUR_MS } from '@barsati/domain';
+import { randomUUID } from 'node:crypto';
+
+import { seedBlock, seedListing, seedUser } from '../../../dev/factories/documents';
+import { seedPhotos } from '../../../dev/factories/photos';
+import { seedSavedListings, seedSavedSearch } from '../../../dev/factories/saved';
+import { admin } from '../../support/admin';
+import { test, type Phone } from '../support/phone';
+
+const CENTER = { name: 'Alkapuri', city: 'Vadodara', lat: 22.31, lng: 73.17 };
+const LOCATION = { locality: CENTER.name, city: CENTER.city, lat: CENTER.lat, lng: CENTER.lng };
+const COMPARABLE_RENTS = [9500, 11_000, 13_000, 15_000, 15_500, 16_000, 17_000, 18_500, 21_000];
+
+async function seedListingWithPhotos(id: string, overrides = {}, posterOverrides = {}) {
+  const poster = await seedUser(admin, {
+    name: 'Meera Nair',
+    city: CENTER.city,
+    contactType: 'phone',
+    ...posterOverrides,
+  });
+  const listing = await seedListing(admin, {
+    ...LOCATION,
+    id,
+    ownerId: poster.id,
+    photos: await seedPhotos(admin, poster.id, ['bedroom-1', 'living-1', 'kitchen-1', 'study-1']),
+    title: 'Sunny room in a 3 BHK with balcony',
+    description:
+      'East-facing room on the third floor, with a wardrobe and a desk. Two of us live here, and the cook comes every morning.',
+    rent: 14_500,
+    deposit: 30_000,
+    extraCharges: [
+      { type: 'maintenance', amount: 1000, frequency: 'monthly' },
+      { type: 'cook', amount: 1200, frequency: 'monthly' },
+    ],
+    furnishing: 'full',
+    posterRole: 'resident',
+    bedroomCount: 3,
+    hasAttachedBathroom: true,
+    noticePeriodDays: 30,
+    lockInMonths: 3,
+    amenities: ['wifi', 'ac', 'washing_machine', 'power_backup'],
+    lifestylePrefs: ['veg', 'non_smoker', 'wfh'],
+    publishedAt: Date.now() - 2 * HOUR_MS,
+    ...overrides,
+  });
+  return { listing, poster };
+}
+
+/** Saved reaches a listing of any status, at a known position. */
+async function openFromSaved(phone: Phone, user: { id: string }, listing: { id: string }) {
+  await seedSavedListings(admin, user.id, [listing.id]);
+  await phone.openTab('Me');
+  await phone.press('Saved');
+  await phone.press(/\/month/, 'link');
+  await phone.waitForText(/confirmed/);
+}
+
+async function saveSectionScreenshots(phone: Phone, textByName: Record<string, string>) {
+  for (const [name, text] of Object.entries(textByName)) {
+    await phone.scrollToText(text);
+    await phone.saveScreenshot(name);
+  }
+}
+
+test('Listing Detail, its photos and Share', async ({ page, phone }) => {
+  const publishedAt = Date.now() - 5 * DAY_MS;
+  for (const rent of COMPARABLE_RENTS)
+    await seedListing(admin, { ...LOCATION, id: `detail-comparable-${rent}`, rent, publishedAt });
+  const { listing } = await seedListingWithPhotos('detail-room');
+  const user = await phone.signInAsNewUser({ city: CENTER.city, lifestyleTags: ['veg', 'wfh'] });
+  await openFromSaved(phone, user, listing);
+  await phone.saveScreenshot('detail');
+
+  await phone.press('Open photo 1 of 4');
+  await phone.waitForText('1 of 4');
+  await page.mouse.move(280, 300);
+  await page.mouse.down();
+  await page.mouse.move(40, 300, { steps: 8 });
+  await page.mouse.up();
+  await phone.waitForText('2 of 4');
+  await phone.saveScreenshot('detail-photo');
+  await page.mouse.dblclick(160, page.viewportSize().height / 2, { delay: 40 });
+  await phone.saveScreenshot('detail-photo-zoomed');
+  await phone.press('Close');
+
+  await saveSectionScreenshots(phone, {
+    'detail-description': 'About this place',
+    'detail-amenities': 'Washing machine',
+    'detail-map': 'Where it is',
+  });
+
+  await phone.press('Share');
+  await phone.saveScreenshot('detail-share');
+  await phone.press('Share details and link');
+  await phone.setOffline(true);
+  await saveSectionScreenshots(phone, { 'detail-offline': 'These details may have changed' });
+});
+
+test('Listing Detail with the longest text', async ({ phone }) => {
+  const { listing } = await seedListingWithPhotos(
+    'detail-long',
+    {
+      title: 'मेट्रो के पास हवादार कमरा, बालकनी और खाने के साथ '.repeat(2).slice(0, 80),
+      description: 'Pay the token amount by UPI before you visit. शांत इलाका। '
+        .repeat(40)
+        .slice(0, 2000),
+      locality: 'Maharaja Sayajirao University Staff Quarters, behind the Kamati Baug planetarium',
+      rent: 1_000_000,
+      deposit: 10_000_000,
+      occupancy: 'shared',
+      peoplePerRoom: 6,
+      furnishing: 'semi',
+      preferredGender: 'female',
+      amenities: [...AMENITIES],
+      extraCharges: CHARGE_TYPES.map((type, index) => ({
+        type,
+        amount: 1_000_000,
+        frequency: index < 3 ? 'one_time' : 'monthly',
+      })),
+    },
+    { name: 'Lakshmi Venkatanarasimha Rajuvaripeta Jr' },
+  );
+  await openFromSaved(phone, await phone.signInAsNewUser({ city: CENTER.city }), listing);
+  await phone.saveScreenshot('detail-long');
+  await saveSectionScreenshots(phone, {
+    'detail-long-cost': 'Deposit',
+    'detail-long-description': 'Read more',
+  });
+});
+
+test('a filled, blocked and deleted listing', async ({ phone }) => {
+  const { listing, poster } = await seedListingWithPhotos('detail-filled', {
+    status: 'filled',
+    extraCharges: [],
+  });
+  const user = await phone.signInAsNewUser({ city: CENTER.city });
+  await openFromSaved(phone, user, listing);
+  await phone.saveScreenshot('detail-filled');
+
+  await seedBlock(admin, { blockerId: poster.id, blockedId: user.id });
+  await phone.waitForText('This place is no longer available');
+  await phone.saveScreenshot('detail-unavailable');
+
+  await seedBlock(admin, { blockerId: user.id, blockedId: poster.id });
+  await phone.waitForText('You blocked this poster');
+  await phone.saveScreenshot('detail-blocked');
+});
+
+const OWN_LISTING_STATES = {
+  unconfirmed: { confirmedAt: Date.now() - 15 * DAY_MS, propertyType: 'flat', extraCharges: null },
+  expired: { status: 'expired' },
+  hidden: { status: 'hidden', hiddenReason: 'broker' },
+};
+
+for (const [name, overrides] of Object.entries(OWN_LISTING_STATES)) {
+  test(`the owner's ${name} listing`, async ({ phone }) => {
+    const { listing, poster } = await seedListingWithPhotos(`detail-${name}`, overrides);
+    await phone.signIn(poster.email);
+    await openFromSaved(phone, poster, listing);
+    await phone.saveScreenshot(`detail-own-${name}`);
+  });
+}
+
+test('Saved and search alerts', async ({ page, phone }) => {
+  const { listing } = await seedListingWithPhotos('detail-saved', { propertyType: 'pg' });
+  const { listing: filledListing } = await seedListingWithPhotos('detail-saved-filled', {
+    status: 'filled',
+  });
+  const { id: userId } = await phone.signInAsNewUser({ city: CENTER.city });
+  await phone.openTab('Me');
+  await phone.press('Saved');
+  await phone.saveScreenshot('saved-empty');
+
+  await seedSavedListings(admin, userId, [listing.id, randomUUID(), filledListing.id]);
+  await seedSavedSearch(admin, {
+    userId,
+    center: CENTER,
+    filters: { propertyTypes: ['room', 'pg'], maxRent: 15_000, amenities: ['wifi'] },
+    lastViewedAt: Date.now() - DAY_MS,
+  });
+  await page.reload();
+  await phone.press('Alert me');
+  await phone.waitForText('Alert is on');
+  await phone.saveScreenshot('saved-alert-created');
+
+  await phone.press('Alert is on. Manage alerts');
+  await phone.waitForText(/^\d+ new$/);
+  await phone.saveScreenshot('saved');
+
+  await phone.press('Remove the alert for Vadodara');
+  await phone.waitForText('Alert removed');
+  await phone.setOffline(true);
+  await phone.saveScreenshot('saved-offline');
+  await saveSectionScreenshots(phone, { 'saved-unavailable': 'No longer available' });
+});
