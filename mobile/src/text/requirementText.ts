@@ -8,25 +8,35 @@ import {
   type Requirement,
 } from '@barsati/domain';
 
-import { formatCount, formatShortDate, joinDetails } from './formats';
+import { formatCount, formatJoinedDate, formatShortDate, joinDetails } from './formats';
 import { GENDER_LABELS, OCCUPANCY_LABELS, OCCUPATION_LABELS, PROPERTY_TYPE_LABELS } from './labels';
 
-/** "Woman · Student". The occupation "Other" says nothing, so it is left out. */
-export function describeAuthor({ gender }: Requirement, profile: Profile | undefined): string {
+/** Wraps before `lastDetail` and never inside it. The occupation "Other" is left out. */
+function buildAuthorCaption(
+  { gender }: Requirement,
+  profile: Profile | undefined,
+  lastDetail: string | undefined,
+): string {
   const occupation = profile?.occupation ?? 'other';
   return joinDetails([
     gender && GENDER_LABELS[gender].label,
     occupation !== 'other' && OCCUPATION_LABELS[occupation].label,
+    lastDetail?.replace(/ /g, '\u00A0'),
   ]);
 }
 
-/** "Student · wants a PG" */
+/** "Woman · Student · Joined Dec 2026" */
+export function describeAuthor(requirement: Requirement, profile: Profile | undefined): string {
+  return buildAuthorCaption(requirement, profile, profile && formatJoinedDate(profile.createdAt));
+}
+
+/** "Woman · Student · Wants a PG" */
 export function describeSeeker(requirement: Requirement, profile: Profile | undefined): string {
-  const author = describeAuthor(requirement, profile);
-  return joinDetails([
-    author,
-    `${author === '' ? 'Wants' : 'wants'} ${getPropertyNoun(requirement.propertyType)}`,
-  ]);
+  return buildAuthorCaption(
+    requirement,
+    profile,
+    `Wants ${getPropertyNoun(requirement.propertyType)}`,
+  );
 }
 
 /** "PG, shared" */

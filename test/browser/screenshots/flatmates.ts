@@ -6,6 +6,7 @@ import {
   seedRequirement,
   seedUser,
 } from '../../../dev/factories/documents';
+import { seedPhotos } from '../../../dev/factories/photos';
 import { buildStableId } from '../../../dev/factories/values';
 import { admin } from '../../support/admin';
 import { test } from '../support/phone';
@@ -161,11 +162,11 @@ test('Post Requirement and My Requirements', async ({ page, phone }) => {
     publishedAt: 1,
     ...LONGEST_REQUIREMENT,
   });
-  const publishRoute = Promise.withResolvers();
-  await page.route('**/publishRequirement', publishRoute.resolve, { times: 1 });
+  const pendingRoutes = [];
+  await page.route('**/publishRequirement', (route) => pendingRoutes.push(route), { times: 1 });
   await phone.press('Publish');
   await phone.saveScreenshot('post-requirement-busy');
-  await (await publishRoute.promise).continue();
+  await pendingRoutes[0].continue();
   await phone.waitForText('1 of 3 active');
   await phone.saveScreenshot('my-requirements');
   await phone.press(/^Looking for a room/, 'link');
@@ -189,6 +190,7 @@ test('the requirement limit and People looking nearby', async ({ phone }) => {
   await seedListing(admin, {
     id: buildStableId('nearby seekers'),
     ownerId: owner.id,
+    photos: await seedPhotos(admin, owner.id, ['bedroom-1']),
     city: CITY,
     locality,
     preferredGender: 'female',

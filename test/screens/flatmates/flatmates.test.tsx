@@ -111,7 +111,7 @@ describe('Flatmates tab', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('100%')).toBeOnTheScreen();
-    expect(screen.queryByText(/for better matches/)).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText(/for better matches/)).not.toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useMatchViewer } from '../../hooks/requirements';
 import { Icon, PressableArea, Text } from '../ui';
@@ -13,18 +14,23 @@ export function MatchInvitation({ className = '' }: { className?: string }): Rea
   );
   if (missingFields.length === 0) return null;
 
-  const label = `Add your ${missingFields.join(' and ')} for better matches`;
+  const title = `Add your ${missingFields.join(' and ')}`;
   return (
     <PressableArea
       role="button"
-      label={label}
+      label={`${title} for better matches`}
       onPress={() => navigation.navigate('EditProfile')}
       className={`flex-row items-center gap-2 rounded-input bg-primary-soft px-3.5 py-2.5 ${className}`}
     >
       <Icon name="sparkles-outline" color="primary" size={18} />
-      <Text variant="captionStrong" color="primary" className="flex-1">
-        {label}
-      </Text>
+      <View className="flex-1">
+        <Text variant="captionStrong" color="primary">
+          {title}
+        </Text>
+        <Text variant="caption" color="muted">
+          See who really suits you
+        </Text>
+      </View>
       <Icon name="chevron-forward" color="primary" size={16} />
     </PressableArea>
   );

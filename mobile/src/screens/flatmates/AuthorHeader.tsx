@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { UserAvatar } from '../../components/people/UserAvatar';
 import { Icon, PressableArea, Skeleton, Text } from '../../components/ui';
 import type { PublicProfile } from '../../hooks/profiles';
-import { formatJoinedDate, joinDetails } from '../../text/formats';
+import { joinDetails } from '../../text/formats';
 import { describeAuthor } from '../../text/requirementText';
 
 interface AuthorHeaderProps {
@@ -17,10 +17,7 @@ interface AuthorHeaderProps {
 export function AuthorHeader({ requirement, author }: AuthorHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { profile, displayName, isDeleted } = author;
-  const caption = joinDetails([
-    describeAuthor(requirement, profile),
-    profile && formatJoinedDate(profile.createdAt),
-  ]);
+  const caption = describeAuthor(requirement, profile);
 
   return (
     <PressableArea

@@ -54,20 +54,24 @@ export function MyRequirementsScreen({ navigation }: ScreenProps<'MyRequirements
     </ScreenHeader>
   );
 
+  if (!hasRequirements) {
+    return (
+      <Screen header={header} isScrollable>
+        {renderEmptyList()}
+      </Screen>
+    );
+  }
   return (
     <Screen header={header}>
-      {hasRequirements && (
-        <StaleContentBanner
-          query={query}
-          offlineMessage="Connect to make changes"
-          className="mx-4 mb-2"
-        />
-      )}
+      <StaleContentBanner
+        query={query}
+        offlineMessage="Connect to make changes"
+        className="mx-4 mb-2"
+      />
       <FlashList
         data={query.data}
         keyExtractor={(requirement) => requirement.id}
         renderItem={({ item }) => <OwnRequirementCard requirement={item} today={today} />}
-        ListEmptyComponent={renderEmptyList()}
         contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
         maintainVisibleContentPosition={{ disabled: true }}
         {...pullToRefresh}
