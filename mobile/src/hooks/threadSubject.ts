@@ -1,32 +1,55 @@
 import {
   getOtherParticipantId,
   summarizeListing,
+  summarizeRequirement,
   type Conversation,
   type PostReference,
 } from '@barsati/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useMemo } from 'react';
+import { useStore } from 'react-redux';
 
+import { selectListedRequirement, useGetRequirementQuery } from '../store/endpoints/requirements';
+import { findCachedListing } from '../store/findCachedListing';
+import type { RootState } from '../store/rootReducer';
 import type { ThreadSubject } from '../store/slices/messageQueue';
 import { useBlockedUserIds } from './blocks';
 import { useChatParticipant, type ChatParticipant } from './conversations';
 import { useGetListingQuery } from './listings';
 import { useOwnProfile } from './session';
+import { useAppSelector } from './store';
+
+/** Falls back to the copy that the post's own screen showed, which is all there is offline. */
+function usePostSubject(post: PostReference | null): ThreadSubject | undefined {
+  const store = useStore<RootState>();
+  const listingId = post?.postType === 'listing' ? post.postId : null;
+  const requirementId = post?.postType === 'requirement' ? post.postId : null;
+  const cachedListing = useMemo(
+    () => (listingId === null ? undefined : findCachedListing(store.getState(), listingId)),
+    [store, listingId],
+  );
+  const cachedRequirement = useAppSelector((state) =>
+    requirementId === null ? undefined : selectListedRequirement(state, requirementId),
+  );
+  const listing = useGetListingQuery(listingId ?? skipToken).currentData ?? cachedListing;
+  const requirement =
+    useGetRequirementQuery(requirementId ?? skipToken).currentData ?? cachedRequirement;
+
+  if (listing) return { otherUserId: listing.ownerId, post: summarizeListing(listing) };
+  return (
+    requirement && { otherUserId: requirement.userId, post: summarizeRequirement(requirement) }
+  );
+}
 
 /** The other user and the post, from the conversation or, until that exists, from the post itself. */
 export function useThreadSubject(
-  { postType, postId }: PostReference,
+  post: PostReference,
   conversation: Conversation | undefined,
 ): ThreadSubject | undefined {
   const userId = useOwnProfile().id;
-  const requiredPostType = conversation === undefined ? postType : null;
-  const listing = useGetListingQuery(
-    requiredPostType === 'listing' ? postId : skipToken,
-  ).currentData;
-
-  if (conversation)
-    return { otherUserId: getOtherParticipantId(conversation, userId), post: conversation.post };
-  if (listing) return { otherUserId: listing.ownerId, post: summarizeListing(listing) };
-  return undefined;
+  const postSubject = usePostSubject(conversation === undefined ? post : null);
+  if (conversation === undefined) return postSubject;
+  return { otherUserId: getOtherParticipantId(conversation, userId), post: conversation.post };
 }
 
 export interface Recipient extends ChatParticipant {

@@ -1,5 +1,10 @@
-import { conversationSchema, PAGE_SIZE, profileSchema } from '@barsati/domain';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  conversationSchema,
+  PAGE_SIZE,
+  profileSchema,
+  type CallablePayload,
+} from '@barsati/domain';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import type { ConversationFilter } from '../../api/conversations';
@@ -80,6 +85,10 @@ export const conversationsSlice = createSlice({
   },
 });
 
+export const messagesRead = createAction<CallablePayload<'markConversationRead'>>(
+  'conversations/messagesRead',
+);
+export const readReceiptSent = createAction('conversations/readReceiptSent');
 export const {
   conversationsRestored,
   conversationFilterSelected,

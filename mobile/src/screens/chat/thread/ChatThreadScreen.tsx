@@ -82,7 +82,7 @@ function ChatThread({ conversationId }: { conversationId: string }): ReactElemen
       footer={renderFooter()}
       className="border-t border-border bg-background"
     >
-      <OfflineBanner message="Messages send when you reconnect." className="mx-4 my-2" />
+      <OfflineBanner message="Sends when you reconnect." className="mx-4 my-2" />
       <MessageList
         ref={listRef}
         thread={thread}

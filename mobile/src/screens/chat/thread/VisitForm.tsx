@@ -45,10 +45,10 @@ export function VisitForm({ thread, submitLabel, onProposed }: VisitFormProps): 
 
   return (
     <>
-      <DateField label="Date" placeholder="Choose a day" minimumDate={today} {...dateField} />
+      <DateField label="Date" placeholder="Pick a date" minimumDate={today} {...dateField} />
       <TimeField
         label="Time"
-        placeholder="Choose an hour"
+        placeholder="Pick a time"
         hint="Once it's confirmed, you both get a reminder."
         {...timeField}
       />

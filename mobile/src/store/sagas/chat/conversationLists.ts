@@ -5,11 +5,11 @@ import type { Backend } from '../../../api/backend';
 import { CONVERSATION_FILTERS, type ConversationFilter } from '../../../api/conversations';
 import {
   conversationsReceived,
+  readReceiptSent,
   selectConversationList,
   selectRequestedCount,
   totalUnreadCountReceived,
 } from '../../slices/conversations';
-import { conversationReceived } from '../../slices/threads';
 import { forwardSubscription } from '../consumeSubscription';
 import { retryUntilAnswered } from './retryUntilAnswered';
 import { runOnChange } from './runOnChange';
@@ -32,7 +32,7 @@ function watchList(
   );
 }
 
-/** The open thread can be beyond the list's limit, so each change to its conversation recounts. */
+/** Reading a conversation beyond the list's limit changes no list, so each receipt recounts. */
 function* countUnreadOnServer(userId: string, backend: Backend): SagaGenerator<void> {
   function* recount(): SagaGenerator<void> {
     const outcome = yield* retryUntilAnswered(() =>
@@ -41,8 +41,8 @@ function* countUnreadOnServer(userId: string, backend: Backend): SagaGenerator<v
     if ('result' in outcome) yield* put(totalUnreadCountReceived(outcome.result));
   }
 
-  yield* takeLatest(conversationReceived, recount);
-  yield* race([recount(), take(conversationReceived)]);
+  yield* takeLatest(readReceiptSent, recount);
+  yield* race([recount(), take(readReceiptSent)]);
 }
 
 function watchTotalUnreadCount(userId: string, backend: Backend): SagaGenerator<void> {

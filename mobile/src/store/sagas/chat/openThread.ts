@@ -1,8 +1,9 @@
 import { getLastReadTime, getUnreadCount, OPEN_THREAD_LEASE_MS } from '@barsati/domain';
-import { all, delay, fork, type SagaGenerator } from 'typed-redux-saga';
+import { all, delay, fork, put, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Backend } from '../../../api/backend';
 import type { RootState } from '../../rootReducer';
+import { messagesRead, readReceiptSent } from '../../slices/conversations';
 import { selectIsForeground } from '../../slices/device';
 import {
   conversationReceived,
@@ -53,20 +54,22 @@ function* watchThread(backend: Backend, conversationId: string): SagaGenerator<v
   ]);
 }
 
-function sendReadReceipts(
-  userId: string,
-  backend: Backend,
-  conversationId: string,
-): SagaGenerator<void> {
+function trackReadPosition(userId: string, conversationId: string): SagaGenerator<void> {
   return runOnChange(
     (state) => selectUnreadMessageId(state, conversationId, userId),
     function* (lastReadMessageId) {
-      if (lastReadMessageId === null) return;
-      yield* retryUntilAnswered(() =>
-        backend.callFunction('markConversationRead', { conversationId, lastReadMessageId }),
-      );
+      if (lastReadMessageId !== null)
+        yield* put(messagesRead({ conversationId, lastReadMessageId }));
     },
   );
+}
+
+/** Runs apart from the thread's sagas, so that leaving the thread does not cancel a receipt. */
+function* sendReadReceipts(backend: Backend): SagaGenerator<void> {
+  yield* takeEvery(messagesRead, function* ({ payload }) {
+    yield* retryUntilAnswered(() => backend.callFunction('markConversationRead', payload));
+    yield* put(readReceiptSent());
+  });
 }
 
 /** A failed write needs no retry: the next renewal repeats it, and an unreleased lease expires. */
@@ -93,11 +96,12 @@ function maintainLease(userId: string, { conversations }: Backend): SagaGenerato
 
 export function* watchOpenThread(userId: string, backend: Backend): SagaGenerator<void> {
   yield* all([
+    sendReadReceipts(backend),
     runOnChange(selectFocusedConversationId, function* (conversationId) {
       if (conversationId !== null) yield* watchThread(backend, conversationId);
     }),
     runOnChange(selectVisibleConversationId, function* (conversationId) {
-      if (conversationId !== null) yield* sendReadReceipts(userId, backend, conversationId);
+      if (conversationId !== null) yield* trackReadPosition(userId, conversationId);
     }),
     maintainLease(userId, backend),
   ]);

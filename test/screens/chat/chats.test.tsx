@@ -1,0 +1,147 @@
+import { getConversationId, getListingPath, PAGE_SIZE } from '@barsati/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { seedConversation, seedUser } from '../../../dev/factories/documents';
+import { buildListing } from '../../../dev/factories/values';
+import { admin } from '../../support/admin';
+import { openTab, pressButton, pressLink } from '../../support/interactions';
+import { setUpTestApp } from '../../support/testApp';
+import '../../support/xmlHttpRequest';
+import {
+  buildLastMessageFields,
+  findMessage,
+  openThread,
+  readMessageBodies,
+  seedChat,
+  seedMessages,
+  seedParticipants,
+  sendText,
+} from './chatFixtures';
+
+const app = setUpTestApp();
+
+/** A query by role takes seconds in a list of this length. */
+const pressText = async (text: string) => fireEvent.press(await screen.findByText(text));
+
+/** Seeds "Room 1" (the newest) to "Room 21", and then the oldest chat: "My flat", with 3 unread. */
+async function seedManyChats(roomOverrides: (userId: string) => object = () => ({})) {
+  const [user, otherUser] = await Promise.all([seedUser(admin), seedUser(admin)]);
+  const startTime = Date.now();
+  await Promise.all(
+    Array.from({ length: PAGE_SIZE + 1 }, (_, index) =>
+      seedConversation(
+        admin,
+        buildListing({ ownerId: otherUser.id, title: `Room ${index + 1}` }),
+        user.id,
+        {
+          ...buildLastMessageFields(otherUser.id, startTime - index),
+          ...roomOverrides(user.id),
+        },
+      ),
+    ),
+  );
+  await seedConversation(
+    admin,
+    buildListing({ ownerId: user.id, title: 'My flat' }),
+    otherUser.id,
+    {
+      ...buildLastMessageFields(otherUser.id, startTime - 1000),
+      unreadCountB: 3,
+      unreadUserIds: [user.id],
+    },
+  ).then(({ id }) => seedMessages(id, otherUser.id, ['Is it available?']));
+  return user;
+}
+
+test('the filters find a chat beyond the first page, and All pages to it', async () => {
+  await app.launch(await seedManyChats());
+  await openTab('Chats');
+
+  for (const filterName of ['Unread', 'My posts']) {
+    await pressText(filterName);
+    expect(await screen.findByText('My flat')).toBeOnTheScreen();
+    expect(screen.queryByText('Room 1')).not.toBeOnTheScreen();
+  }
+  await pressText('All');
+
+  expect(await screen.findByText('Room 21')).toBeOnTheScreen();
+});
+
+test('the tab total counts unread chats beyond the first page, and drops when one is read', async () => {
+  await app.launch(await seedManyChats((userId) => ({ unreadCountA: 2, unreadUserIds: [userId] })));
+  await screen.findByRole('tab', { name: 'Chats, 45 unread' });
+
+  await openTab('Chats');
+  await pressText('My posts');
+  await pressText('My flat');
+  await findMessage('Received', 'Is it available?');
+  await pressButton('Go back');
+
+  expect(await screen.findByRole('tab', { name: 'Chats, 42 unread' })).toBeOnTheScreen();
+});
+
+test('a conversation with no message is not listed', async () => {
+  const { seeker, listing } = await seedParticipants(app);
+  await seedConversation(admin, listing, seeker.id);
+  await app.launch(seeker);
+
+  await openTab('Chats');
+
+  expect(await screen.findByText('Start by messaging a listing')).toBeOnTheScreen();
+});
+
+test('a start with no network shows the stored chats, names and messages', async () => {
+  const { seeker, owner, conversationId } = await seedChat(app);
+  await seedMessages(conversationId, owner.id, ['Come on Saturday']);
+  await app.launch(seeker);
+  await openThread('Meera Nair');
+  await app.waitForStoredText(seeker, 'threads', 'Come on Saturday');
+  await app.waitForStoredText(seeker, 'conversations', 'Meera Nair');
+
+  app.setOffline(true);
+  await app.restart();
+  await openThread('Meera Nair');
+
+  expect(await findMessage('Received', 'Come on Saturday')).toBeOnTheScreen();
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
+async function queueFirstMessageOffline() {
+  const { seeker, listing } = await seedParticipants(app);
+  await app.launch(seeker);
+  await screen.findByText(listing.title);
+  await app.waitForStoredText(seeker, 'profile', seeker.name);
+  app.setOffline(true);
+  await pressLink(new RegExp(`^${listing.title}`));
+  await pressButton('Chat');
+  await sendText('Written offline');
+  await findMessage('Sending', 'Written offline');
+  return { seeker, listing };
+}
+
+test('a first message written offline survives a restart, and sends from another screen', async () => {
+  const { seeker, listing } = await queueFirstMessageOffline();
+  await app.restart();
+  await openTab('Chats');
+  await screen.findByText('Sending: Written offline');
+
+  app.setOffline(false);
+
+  const conversationId = getConversationId({ postType: 'listing', postId: listing.id }, seeker.id);
+  await waitFor(async () =>
+    expect(await readMessageBodies(conversationId)).toEqual(['Written offline']),
+  );
+});
+
+test('a first message on a post that was filled meanwhile shows why, and can be retried', async () => {
+  const { listing } = await queueFirstMessageOffline();
+  const listingRef = admin.firestore.doc(getListingPath(listing.id));
+  await listingRef.update({ status: 'filled' });
+  app.setOffline(false);
+  await screen.findByText('This post is no longer active.');
+
+  await listingRef.update({ status: 'active' });
+  await pressButton('Try again');
+
+  expect(await findMessage('Sent', 'Written offline')).toBeOnTheScreen();
+});

@@ -1,0 +1,199 @@
+import { getConversationId, getProfilePath } from '@barsati/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+import { randomUUID } from 'node:crypto';
+
+import * as formats from '../../../mobile/src/text/formats';
+import { admin } from '../../support/admin';
+import { connectAs } from '../../support/clients';
+import { enterText, pressButton, pressLink } from '../../support/interactions';
+import { setUpTestApp } from '../../support/testApp';
+import {
+  findMessage,
+  openThread,
+  readConversation,
+  readMessageBodies,
+  readOpenConversationId,
+  seedChat,
+  seedMessages,
+  seedParticipants,
+  sendText,
+} from './chatFixtures';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+const app = setUpTestApp();
+
+function tapPush(conversationId: string) {
+  act(() => app.device.pushService.tapPush({ type: 'message', conversationId }));
+}
+
+async function openSeekerThread(receivedBodies: string[] = []) {
+  const chat = await seedChat(app);
+  await seedMessages(chat.conversationId, chat.owner.id, receivedBodies);
+  await app.launch(chat.seeker);
+  await openThread('Meera Nair');
+  return chat;
+}
+
+test('a new thread starts with the safety line, and an opener sends itself', async () => {
+  const { seeker, listing } = await seedParticipants(app);
+  await app.launch(seeker);
+  await pressLink(new RegExp(`^${listing.title}`));
+  await pressButton('Chat');
+  await screen.findByText('Never pay before you visit');
+
+  await pressButton('Is it available?');
+
+  expect(await findMessage('Sent', 'Is it available?')).toBeOnTheScreen();
+  expect(screen.queryByText('Can I come and see it?')).not.toBeOnTheScreen();
+});
+
+test('a sent message shows as read once the other user has read it', async () => {
+  const { owner, conversationId } = await openSeekerThread();
+  await sendText('Is there parking?');
+  await findMessage('Sent', 'Is there parking?');
+
+  const [{ id }] = await admin.firestore
+    .collection(`conversations/${conversationId}/messages`)
+    .listDocuments();
+  const ownerBackend = await connectAs(owner);
+  await ownerBackend.callFunction('markConversationRead', {
+    conversationId,
+    lastReadMessageId: id,
+  });
+
+  expect(await findMessage('Read', 'Is there parking?')).toBeOnTheScreen();
+});
+
+test('a message that arrives in the background is marked read only on return', async () => {
+  const { owner, conversationId } = await openSeekerThread();
+  app.setForeground(false);
+  const { messages } = await connectAs(owner);
+  await messages.sendMessage(conversationId, { id: randomUUID(), senderId: owner.id, body: 'Yes' });
+  await findMessage('Received', 'Yes');
+  await waitFor(async () => expect((await readConversation(conversationId)).unreadCountA).toBe(1));
+
+  app.setForeground(true);
+
+  await waitFor(async () => expect((await readConversation(conversationId)).unreadCountA).toBe(0));
+});
+
+test('the open-thread lease is held only while the thread is visible', async () => {
+  const { seeker, conversationId } = await openSeekerThread();
+  const waitForLease = (expectedId: string | null) =>
+    waitFor(async () => expect(await readOpenConversationId(seeker.id)).toBe(expectedId));
+  await waitForLease(conversationId);
+
+  app.setForeground(false);
+  await waitForLease(null);
+  app.setForeground(true);
+  await waitForLease(conversationId);
+  await pressButton('Go back');
+  await waitForLease(null);
+});
+
+test('a keystroke renders no message row', async () => {
+  // Each render of a message row formats its time.
+  const formatTime = jest.spyOn(formats, 'formatTime');
+  await openSeekerThread(['Yes']);
+  await findMessage('Received', 'Yes');
+  formatTime.mockClear();
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'G');
+  const callCountAfterKeystroke = formatTime.mock.calls.length;
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+  expect(callCountAfterKeystroke).toBe(0);
+  expect(formatTime).toHaveBeenCalled();
+  formatTime.mockRestore();
+});
+
+test('typed text outlasts leaving the thread and a restart', async () => {
+  const { seeker } = await openSeekerThread();
+  await enterText('Message', 'Half a thought');
+  await pressButton('Go back');
+  await app.waitForStoredText(seeker, 'composerTexts', 'Half a thought');
+
+  await app.restart();
+  await openThread('Meera Nair');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
+});
+
+test('the composer refuses a blank or 1,001-character message, and sends 1,000', async () => {
+  const { conversationId } = await openSeekerThread();
+  const longestBody = '🏠'.repeat(250) + 'घर'.repeat(250);
+
+  await enterText('Message', ' \n ');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  await enterText('Message', `${longestBody}!`);
+  expect(screen.getByText('1001 / 1000')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  await sendText(longestBody);
+
+  await waitFor(async () => expect(await readMessageBodies(conversationId)).toEqual([longestBody]));
+});
+
+test('a long press copies a message', async () => {
+  await openSeekerThread(['Gate 2, blue door']);
+
+  fireEvent(await findMessage('Received', 'Gate 2, blue door'), 'longPress');
+
+  await screen.findByText('Message copied');
+  expect(Clipboard.setStringAsync).toHaveBeenCalledWith('Gate 2, blue door');
+});
+
+test('a thread opens from its id alone, and follows a change of that id', async () => {
+  const { seeker, owner, conversationId } = await seedChat(app);
+  const requirement = await app.seedRequirement({ userId: owner.id, propertyType: 'pg' });
+  await seedMessages(conversationId, owner.id, ['Yes, from February']);
+  tapPush(conversationId);
+  await app.launch(seeker);
+  await findMessage('Received', 'Yes, from February');
+
+  tapPush(getConversationId({ postType: 'requirement', postId: requirement.id }, seeker.id));
+
+  expect(await screen.findByText('Looking for a PG')).toBeOnTheScreen();
+  expect(screen.queryByText('Yes, from February')).not.toBeOnTheScreen();
+});
+
+test("other users' conversation shows as unavailable", async () => {
+  const { conversationId } = await seedChat(app);
+  await app.launchAsNewUser();
+
+  tapPush(conversationId);
+
+  expect(await screen.findByText('This chat is no longer available')).toBeOnTheScreen();
+});
+
+test('a deleted user shows as "Deleted user" and cannot be replied to', async () => {
+  const { seeker, owner } = await seedChat(app);
+  await admin.firestore.doc(getProfilePath(owner.id)).update({ name: '', deletedAt: new Date() });
+  await app.launch(seeker);
+
+  await openThread('Deleted user');
+
+  expect(screen.getByText("This account was deleted, so you can't reply.")).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+});
+
+test('blocking from the menu replaces the composer with Unblock', async () => {
+  await openSeekerThread();
+
+  await pressButton('Chat menu');
+  await pressButton('Block');
+  await screen.findByText('Block Meera?');
+  await pressButton('Block');
+
+  expect(await screen.findByText('You blocked this user.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
+});
+
+test('the warning under a scam message opens a report that includes the messages', async () => {
+  await openSeekerThread(['Share the OTP you just got to confirm the booking']);
+
+  await pressButton('Report this');
+
+  expect(await screen.findByText(/last 20 messages/)).toBeOnTheScreen();
+});

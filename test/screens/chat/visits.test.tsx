@@ -1,0 +1,128 @@
+import { DAY_MS, getCalendarDate, getInstant } from '@barsati/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { connectAs } from '../../support/clients';
+import { pressButton, pressLink } from '../../support/interactions';
+import { setUpTestApp } from '../../support/testApp';
+import {
+  findMessage,
+  openThread,
+  readConversation,
+  seedChat,
+  seedParticipants,
+} from './chatFixtures';
+
+const app = setUpTestApp();
+
+const getVisitTime = (dayOffset: number) =>
+  getInstant(getCalendarDate(Date.now() + dayOffset * DAY_MS), '11:00');
+
+async function chooseVisitTime(startsAt: number) {
+  for (const fieldName of ['Date', 'Time']) {
+    await pressButton(fieldName);
+    fireEvent(
+      await screen.findByLabelText(`${fieldName} picker`),
+      'valueChange',
+      {},
+      new Date(startsAt),
+    );
+    await pressButton('Done');
+  }
+}
+
+/** Opens the seeker's thread, in which the owner has proposed a visit. */
+async function openProposedVisit() {
+  const { seeker, owner, conversationId } = await seedChat(app);
+  const ownerBackend = await connectAs(owner);
+  const proposeAsOwner = (startsAt: number) =>
+    ownerBackend.callFunction('proposeVisit', { conversationId, visitId: randomUUID(), startsAt });
+  await proposeAsOwner(getVisitTime(2));
+  const backend = await app.launch(seeker);
+  await openThread('Meera Nair');
+  const readVisit = async () => (await readConversation(conversationId)).visit;
+  return { seeker, backend, proposeAsOwner, readVisit };
+}
+
+test('a visit can be proposed before any message', async () => {
+  const { seeker, listing } = await seedParticipants(app);
+  await app.launch(seeker);
+  await pressLink(new RegExp(`^${listing.title}`));
+  await pressButton('Chat');
+
+  await pressButton('Plan a visit');
+  await chooseVisitTime(getVisitTime(2));
+  await pressButton('Propose visit');
+
+  expect(await screen.findByText('Proposed')).toBeOnTheScreen();
+  expect(screen.getByText(/, 11:00 am$/)).toBeOnTheScreen();
+});
+
+test('an accepted visit is confirmed, and can then be cancelled', async () => {
+  const { readVisit } = await openProposedVisit();
+  await pressButton('Accept');
+  await screen.findByText('Confirmed');
+
+  await pressButton('Change');
+  await pressButton('Cancel visit');
+  await pressButton('Yes, cancel it');
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  expect(await readVisit()).toMatchObject({ status: 'cancelled' });
+});
+
+test('a proposal can be declined', async () => {
+  await openProposedVisit();
+
+  await pressButton('Decline');
+
+  expect(await screen.findByText('Declined')).toBeOnTheScreen();
+});
+
+test('proposing another time replaces the proposal, once that time is allowed', async () => {
+  const { seeker, readVisit } = await openProposedVisit();
+  const startsAt = getVisitTime(3);
+  await pressButton('Propose another time');
+  await chooseVisitTime(getVisitTime(90));
+  await pressButton('Propose new time');
+  await screen.findByText('Choose a future time in the next 60 days');
+
+  await chooseVisitTime(startsAt);
+  await pressButton('Propose new time');
+
+  await waitFor(async () =>
+    expect(await readVisit()).toMatchObject({
+      proposerId: seeker.id,
+      startsAt,
+      status: 'proposed',
+    }),
+  );
+});
+
+test('accepting a proposal that has since changed fails and says so', async () => {
+  const { backend, proposeAsOwner, readVisit } = await openProposedVisit();
+  const { callFunction } = backend;
+  backend.callFunction = async (name, payload) => {
+    if (name === 'setVisitStatus') await proposeAsOwner(getVisitTime(5));
+    return callFunction(name, payload);
+  };
+
+  await pressButton('Accept');
+
+  expect(await screen.findByText(/This visit has changed/)).toBeOnTheScreen();
+  expect(await readVisit()).toMatchObject({ status: 'proposed' });
+});
+
+test('the owner sends the private address after confirming it and the recipient', async () => {
+  const { owner } = await seedChat(app, { listing: { address: '7 Rose Lane' } });
+  await app.launch(owner);
+  await openThread('Ananya Rao');
+
+  await pressButton('Chat menu');
+  await pressButton('Send the address');
+  await screen.findByText('7 Rose Lane');
+  expect(screen.getByText(/^Ananya Rao will get the exact address/)).toBeOnTheScreen();
+  await pressButton('Send address');
+
+  expect(await findMessage('Sent', 'The address is: 7 Rose Lane')).toBeOnTheScreen();
+});
