@@ -21,19 +21,19 @@ const TOGGLE_ROWS: ToggleRow[] = [
     toggle: 'notifyMessages',
     icon: 'chatbubbles-outline',
     label: 'Messages',
-    description: 'Replies and visit updates in your chats',
+    description: 'Replies and visit updates',
   },
   {
     toggle: 'notifyResponses',
     icon: 'mail-unread-outline',
     label: 'Responses',
-    description: 'When someone first writes about your post',
+    description: 'New chats about your posts',
   },
   {
     toggle: 'notifySearchAlerts',
     icon: 'search-outline',
     label: 'Search alerts',
-    description: 'New places that match a saved search',
+    description: 'New places that match',
   },
 ];
 

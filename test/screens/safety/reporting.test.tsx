@@ -1,0 +1,103 @@
+import { getListingPath, MAX_NOTE_LENGTH } from '@barsati/domain';
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { seedConversation, seedMessage, seedUser } from '../../../dev/factories/documents';
+import { admin } from '../../support/admin';
+import { enterText, openTab, pressButton, pressLink, pressRadio } from '../../support/interactions';
+import { setUpTestApp } from '../../support/testApp';
+
+const app = setUpTestApp();
+
+async function seedOwnedListing(overrides = {}) {
+  const owner = await seedUser(admin, { name: 'Meera Nair' });
+  return app.seedListing({ ownerId: owner.id, title: 'Sunny room', ...overrides });
+}
+
+async function openListing(description = 'Rent is due on the 5th. No token needed.') {
+  const listing = await seedOwnedListing({ description });
+  await app.launchAsNewUser();
+  await pressLink(/Sunny room/);
+  await screen.findByText(description);
+  return listing;
+}
+
+async function sendReport(targetId: string) {
+  await pressButton('Send report');
+  await screen.findByText('Report sent. Thank you.');
+  const { docs } = await admin.firestore
+    .collection('reports')
+    .where('targetId', '==', targetId)
+    .get();
+  return docs.map((snapshot) => snapshot.data());
+}
+
+test('reports a listing with a reason and a note', async () => {
+  const listing = await openListing();
+  expect(screen.queryByText('Stay safe')).not.toBeOnTheScreen();
+
+  await pressButton('Report this listing');
+  await pressRadio('Broker');
+  await enterText('Note (optional)', 'Asked me for a fee');
+
+  expect(screen.queryByText(/messages of this chat/)).not.toBeOnTheScreen();
+  expect(await sendReport(listing.id)).toMatchObject([
+    { targetType: 'listing', reason: 'broker', note: 'Asked me for a fee' },
+  ]);
+});
+
+test('a report needs a reason and a note within the limit', async () => {
+  await openListing();
+  await pressButton('Report this listing');
+
+  await enterText('Note (optional)', 'a'.repeat(MAX_NOTE_LENGTH + 1));
+  await pressButton('Send report');
+
+  expect(await screen.findByRole('alert', { name: 'Choose a reason' })).toBeOnTheScreen();
+  expect(screen.getByRole('alert', { name: /^Note/ })).toBeOnTheScreen();
+});
+
+test('a refused report says why and keeps the note', async () => {
+  const listing = await openListing();
+  await pressButton('Report this listing');
+  await pressRadio('Spam');
+  await enterText('Note (optional)', 'Posted five times');
+  await admin.firestore.doc(getListingPath(listing.id)).delete();
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText(/is already gone/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Posted five times');
+});
+
+test('a listing with scam signals shows advice for each, and the helpline', async () => {
+  await openListing('Pay the token amount before the visit. I will send the keys by courier.');
+  jest.mocked(Linking.openURL).mockResolvedValueOnce(true);
+
+  await pressButton('Call 1930');
+
+  expect(screen.getByText(/until you have seen the place/)).toBeOnTheScreen();
+  expect(screen.getByText(/when an owner is away/)).toBeOnTheScreen();
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:1930');
+});
+
+test('only a received message gets a warning, and its report includes the messages', async () => {
+  const user = await seedUser(admin);
+  const listing = await seedOwnedListing();
+  const { id: conversationId } = await seedConversation(admin, listing, user.id);
+  const body = 'Share the OTP you just received';
+  await seedMessage(admin, conversationId, { senderId: listing.ownerId, body });
+  await seedMessage(admin, conversationId, { senderId: user.id, body });
+  await app.launch(user);
+  await openTab('Chats');
+  await pressButton(/Meera Nair/);
+
+  expect(await screen.findAllByText(/Keep every OTP and PIN/)).toHaveLength(1);
+  await pressButton('Report this');
+  await screen.findByText('The last 20 messages of this chat are included.');
+  await pressRadio('Fake or a scam');
+
+  expect(await sendReport(listing.ownerId)).toMatchObject([
+    { conversationId, evidence: { messages: [{ body }, { body }] } },
+  ]);
+});

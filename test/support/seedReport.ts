@@ -1,0 +1,35 @@
+import type { Listing, Report } from '@barsati/domain';
+import { randomUUID } from 'node:crypto';
+
+import { toDocumentData } from '../../dev/factories/documentData';
+import { admin } from './admin';
+
+/** Writes an open user report on `listing`. */
+export async function seedReport(listing: Listing, { evidence = {}, ...overrides } = {}) {
+  const report: Report = {
+    id: randomUUID(),
+    source: 'user',
+    reporterId: randomUUID(),
+    targetType: 'listing',
+    targetId: listing.id,
+    targetUserId: listing.ownerId,
+    reason: 'fake',
+    note: '',
+    conversationId: null,
+    evidence: {
+      title: listing.title,
+      text: listing.description,
+      matchedPhrases: [],
+      messages: [],
+      ...evidence,
+    },
+    status: 'open',
+    createdAt: Date.now(),
+    action: null,
+    resolvedBy: null,
+    resolvedAt: null,
+    ...overrides,
+  };
+  await admin.firestore.doc(`reports/${report.id}`).set(toDocumentData(report));
+  return report;
+}
