@@ -3,34 +3,21 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { readPages } from '../core/pagination';
+import { updateIfUnchanged } from '../core/updateIfUnchanged';
 import { sendPush, type Push } from '../notifications/sendPush';
 import { formatVisitTime } from './visitPush';
 
 /** A new proposal replaces the whole `visit` field, which clears this flag. */
 const REMINDER_FLAG_FIELD = 'visit.isReminderSent';
 
-function needsReminder(conversation: DocumentSnapshot): boolean {
-  return (
-    conversation.get('visit.status') === 'accepted' &&
-    conversation.get(REMINDER_FLAG_FIELD) !== true
-  );
-}
-
 async function remindParticipants(
   context: ServerContext,
   snapshot: DocumentSnapshot,
 ): Promise<void> {
   const { visit, post, participantIds } = parseDocument(conversationSchema, snapshot);
-  if (visit === null) return;
-
-  const isClaimed = await context.firestore.runTransaction(async (transaction) => {
-    const currentSnapshot = await transaction.get(snapshot.ref);
-    if (currentSnapshot.get('visit.id') !== visit.id) return false;
-    if (!needsReminder(currentSnapshot)) return false;
-    transaction.update(snapshot.ref, { [REMINDER_FLAG_FIELD]: true });
-    return true;
-  });
-  if (!isClaimed) return;
+  if (visit === null || snapshot.get(REMINDER_FLAG_FIELD) === true) return;
+  // A conversation that changed after the query is left to the next run.
+  if (!(await updateIfUnchanged(snapshot, { [REMINDER_FLAG_FIELD]: true }))) return;
 
   const push: Push = {
     title: 'Your visit is coming up',
@@ -50,8 +37,6 @@ export async function sendVisitReminders(
     .where('visit.startsAt', '>', currentTime)
     .where('visit.startsAt', '<=', currentTime + VISIT_REMINDER_LEAD_MS);
   for await (const page of readPages(dueVisitQuery)) {
-    await Promise.all(
-      page.filter(needsReminder).map((snapshot) => remindParticipants(context, snapshot)),
-    );
+    await Promise.all(page.map((snapshot) => remindParticipants(context, snapshot)));
   }
 }

@@ -1,0 +1,151 @@
+import { DAY_MS, getBlockPath, VISIT_REMINDER_LEAD_MS } from '@barsati/domain';
+import { randomUUID } from 'node:crypto';
+
+import { seedBlock, seedConversation } from '../../../dev/factories/documents';
+import { buildListing } from '../../../dev/factories/values';
+import { cancelUserVisits } from '../../../functions/src/chat/cancelVisits';
+import { sendVisitReminders } from '../../../functions/src/chat/sendVisitReminders';
+import { setUpTestServer } from '../../support/testServer';
+import { getPushes } from '../notifications/pushFixtures';
+import { readConversation, seedParticipants } from './chatFixtures';
+
+const STARTS_AT = Date.now() + 2 * DAY_MS;
+const REMINDER_TIME = STARTS_AT - VISIT_REMINDER_LEAD_MS;
+
+const server = setUpTestServer();
+let seeker, owner;
+
+beforeEach(async () => {
+  ({ seeker, owner } = await seedParticipants(server));
+});
+
+/** Returns the id of a new conversation between `owner` and the proposer. */
+async function seedVisit(overrides = {}) {
+  const visit = {
+    id: randomUUID(),
+    proposerId: seeker.id,
+    proposedAt: Date.now() - DAY_MS,
+    startsAt: STARTS_AT,
+    status: 'accepted',
+    ...overrides,
+  };
+  const listing = buildListing({ ownerId: owner.id });
+  return (await seedConversation(server, listing, visit.proposerId, { visit })).id;
+}
+
+const readVisitStatus = async (conversationId) =>
+  (await readConversation(server, conversationId)).visit.status;
+
+describe('sendVisitReminders', () => {
+  test('reminds both sides once when run twice', async () => {
+    const conversationId = await seedVisit();
+
+    await sendVisitReminders(server, REMINDER_TIME);
+    await sendVisitReminders(server, REMINDER_TIME);
+
+    const expectedPush = {
+      title: 'Your visit is coming up',
+      data: { type: 'visit', conversationId },
+    };
+    expect(getPushes(server, seeker)).toMatchObject([expectedPush]);
+    expect(getPushes(server, owner)).toMatchObject([expectedPush]);
+  });
+
+  test('concurrent runs remind once', async () => {
+    await seedVisit();
+
+    await Promise.all([1, 2].map(() => sendVisitReminders(server, STARTS_AT - 1)));
+
+    expect(getPushes(server, seeker)).toHaveLength(1);
+  });
+
+  test('sends nothing before the lead time or at the start time', async () => {
+    await seedVisit();
+
+    await sendVisitReminders(server, REMINDER_TIME - 1);
+    await sendVisitReminders(server, STARTS_AT);
+
+    expect(server.pushService.sentPushes).toEqual([]);
+  });
+
+  test('sends nothing for a visit that is not accepted', async () => {
+    await Promise.all(['proposed', 'declined', 'cancelled'].map((status) => seedVisit({ status })));
+
+    await sendVisitReminders(server, REMINDER_TIME);
+
+    expect(server.pushService.sentPushes).toEqual([]);
+  });
+
+  test('reminds again for a rescheduled visit', async () => {
+    const visitReference = { conversationId: await seedVisit(), visitId: randomUUID() };
+    await sendVisitReminders(server, REMINDER_TIME);
+    await server.callAs(seeker, 'proposeVisit', {
+      ...visitReference,
+      startsAt: STARTS_AT + DAY_MS,
+    });
+    await server.callAs(owner, 'setVisitStatus', { ...visitReference, status: 'accepted' });
+    server.pushService.sentPushes.length = 0;
+
+    await sendVisitReminders(server, REMINDER_TIME + DAY_MS);
+
+    expect(server.pushService.sentPushes).toHaveLength(2);
+  });
+});
+
+describe('the block trigger', () => {
+  async function captureBlockEvent() {
+    await seedBlock(server, { blockerId: owner.id, blockedId: seeker.id });
+    return { data: await server.firestore.doc(getBlockPath(owner.id, seeker.id)).get() };
+  }
+
+  const runTrigger = (event) => server.functions.cancelVisitsOnBlock.run(event);
+
+  test('cancels the visits of that pair only', async () => {
+    const conversationIds = await Promise.all([
+      seedVisit(),
+      seedVisit({ status: 'proposed' }),
+      seedVisit({ proposerId: 'other-seeker' }),
+    ]);
+
+    await runTrigger(await captureBlockEvent());
+
+    const statuses = await Promise.all(conversationIds.map(readVisitStatus));
+    expect(statuses).toEqual(['cancelled', 'cancelled', 'accepted']);
+  });
+
+  test('notifies the blocked user once when run twice', async () => {
+    await seedVisit();
+    const event = await captureBlockEvent();
+
+    await runTrigger(event);
+    await runTrigger(event);
+
+    expect(server.pushService.sentPushes).toMatchObject([
+      { token: { value: seeker.id }, title: 'Visit cancelled' },
+    ]);
+  });
+
+  test('keeps a visit that was proposed after the block', async () => {
+    const event = await captureBlockEvent();
+    await event.data.ref.delete();
+    const conversationId = await seedVisit({ proposedAt: event.data.createTime.toMillis() + 1 });
+
+    await runTrigger(event);
+
+    expect(await readVisitStatus(conversationId)).toBe('accepted');
+  });
+});
+
+test("cancelUserVisits cancels only the user's open, upcoming visits", async () => {
+  const conversationIds = await Promise.all([
+    seedVisit(),
+    seedVisit({ status: 'declined' }),
+    seedVisit({ startsAt: Date.now() - DAY_MS }),
+    seedVisit({ proposerId: 'other-seeker' }),
+  ]);
+
+  await cancelUserVisits(server, seeker.id);
+
+  const statuses = await Promise.all(conversationIds.map(readVisitStatus));
+  expect(statuses).toEqual(['cancelled', 'declined', 'accepted', 'accepted']);
+});

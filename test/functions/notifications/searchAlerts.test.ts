@@ -1,0 +1,182 @@
+import {
+  computeSearchAreaIndex,
+  EMPTY_LISTING_FILTERS,
+  getSavedSearchPath,
+  SEARCH_ALERT_INTERVAL_MS,
+} from '@barsati/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import { seedBlock, seedListing } from '../../../dev/factories/documents';
+import { QUERY_PAGE_SIZE } from '../../../functions/src/core/pagination';
+import { setUpTestServer } from '../../support/testServer';
+import { getPushes, seedPushUser, updateSettings } from './pushFixtures';
+
+jest.mock('firebase-functions/logger');
+
+const KORAMANGALA = { name: 'Koramangala', city: 'Bengaluru', lat: 12.935, lng: 77.625 };
+
+const server = setUpTestServer();
+let seeker;
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  seeker = await seedPushUser(server);
+});
+
+function seedSavedSearch({ userId = seeker.id, index = 0, filters = {}, ...overrides } = {}) {
+  const search = {
+    center: KORAMANGALA,
+    radiusKm: 5,
+    filters: { ...EMPTY_LISTING_FILTERS, ...filters },
+    ...overrides,
+  };
+  return server.firestore.doc(getSavedSearchPath(userId, index)).set({
+    ...search,
+    ...computeSearchAreaIndex(search),
+    userId,
+    createdAt: Timestamp.now(),
+    lastViewedAt: Timestamp.now(),
+  });
+}
+
+const runTrigger = ({ id }) => server.functions.sendSearchAlerts.run({ params: { listingId: id } });
+const getAlertedListingIds = () => getPushes(server, seeker).map(({ data }) => data.listingId);
+
+async function publishListing(overrides = {}) {
+  const listing = await seedListing(server, overrides);
+  await runTrigger(listing);
+  return listing;
+}
+
+test('pushes a matching listing', async () => {
+  await seedSavedSearch({ filters: { maxRent: 12_000 } });
+
+  const listing = await publishListing({ rent: 12_000, title: 'Corner room' });
+
+  expect(getPushes(server, seeker)).toMatchObject([
+    {
+      title: 'A new place matches your search',
+      body: expect.stringMatching(/^Corner room · ₹12,000 .* Koramangala$/),
+      data: { type: 'search_alert', listingId: listing.id },
+    },
+  ]);
+});
+
+test.each([
+  ['fails a filter', () => ({ rent: 12_001 })],
+  ['is inside the bounding box but outside the radius', () => ({ lat: 12.975, lng: 77.665 })],
+  ['is no longer active', () => ({ status: 'filled' })],
+  ['the user owns', () => ({ ownerId: seeker.id })],
+])('sends nothing for a listing that %s', async (_, buildOverrides) => {
+  await seedSavedSearch({ filters: { maxRent: 12_000 } });
+
+  await publishListing(buildOverrides());
+
+  expect(getAlertedListingIds()).toEqual([]);
+});
+
+test('sends nothing across a block in either direction', async () => {
+  await seedSavedSearch();
+  await seedBlock(server, { blockerId: seeker.id, blockedId: 'blocked-owner' });
+  await seedBlock(server, { blockerId: 'blocking-owner', blockedId: seeker.id });
+
+  await publishListing({ ownerId: 'blocked-owner' });
+  await publishListing({ ownerId: 'blocking-owner' });
+
+  expect(getAlertedListingIds()).toEqual([]);
+});
+
+test('with the toggle off, sends nothing and starts no interval', async () => {
+  await seedSavedSearch();
+  await updateSettings(server, seeker, { notifySearchAlerts: false });
+  await publishListing();
+  await updateSettings(server, seeker, { notifySearchAlerts: true });
+
+  const secondListing = await publishListing();
+
+  expect(getAlertedListingIds()).toEqual([secondListing.id]);
+});
+
+test('overlapping searches get one push per listing and one per hour', async () => {
+  await Promise.all([seedSavedSearch(), seedSavedSearch({ index: 1, radiusKm: 10 })]);
+  const startTime = Date.now();
+  const listingIds = [];
+
+  for (const elapsedMs of [0, SEARCH_ALERT_INTERVAL_MS - 1, SEARCH_ALERT_INTERVAL_MS]) {
+    server.setCurrentTime(startTime + elapsedMs);
+    listingIds.push((await publishListing()).id);
+  }
+
+  expect(getAlertedListingIds()).toEqual([listingIds[0], listingIds[2]]);
+});
+
+test('keeps a separate interval for each search', async () => {
+  await seedSavedSearch({ filters: { propertyTypes: ['room'] } });
+  await seedSavedSearch({ index: 1, filters: { propertyTypes: ['pg'] } });
+
+  const roomListing = await publishListing({ propertyType: 'room' });
+  const pgListing = await publishListing({ propertyType: 'pg' });
+
+  expect(getAlertedListingIds()).toEqual([roomListing.id, pgListing.id]);
+});
+
+test('an event that is repeated after the interval sends nothing', async () => {
+  await seedSavedSearch();
+  const listing = await publishListing();
+  server.setCurrentTime(Date.now() + 2 * SEARCH_ALERT_INTERVAL_MS);
+
+  await runTrigger(listing);
+
+  expect(getAlertedListingIds()).toEqual([listing.id]);
+});
+
+test('concurrent deliveries of one event push once', async () => {
+  const [listing] = await Promise.all([seedListing(server), seedSavedSearch()]);
+
+  await Promise.all([runTrigger(listing), runTrigger(listing)]);
+
+  expect(getAlertedListingIds()).toHaveLength(1);
+});
+
+test('concurrent events of two listings push once for one search', async () => {
+  await seedSavedSearch();
+  const listings = await Promise.all([seedListing(server), seedListing(server)]);
+
+  await Promise.all(listings.map(runTrigger));
+
+  expect(getAlertedListingIds()).toHaveLength(1);
+});
+
+test('logs and skips a malformed saved search', async () => {
+  await seedSavedSearch({ filters: { amenities: 'wifi' } });
+  await seedSavedSearch({ index: 1 });
+
+  const listing = await publishListing();
+
+  expect(getAlertedListingIds()).toEqual([listing.id]);
+  expect(logger.warn).toHaveBeenCalledWith(expect.any(String), { savedSearchId: `${seeker.id}_0` });
+});
+
+test('does not read a saved search elsewhere in the same geohash cell', async () => {
+  // Reading this malformed document would log a warning.
+  await seedSavedSearch({ center: { ...KORAMANGALA, lat: 13.1 }, filters: { amenities: 'wifi' } });
+
+  await publishListing();
+
+  expect(logger.warn).not.toHaveBeenCalled();
+});
+
+test('reaches a saved search on the second page', async () => {
+  await Promise.all(
+    Array.from({ length: QUERY_PAGE_SIZE }, (_, index) =>
+      seedSavedSearch({ userId: `user-${index}`, radiusKm: 1, filters: { maxRent: 500 } }),
+    ),
+  );
+  // The query sorts by maxLat, so the largest radius comes last.
+  await seedSavedSearch({ radiusKm: 25 });
+
+  const listing = await publishListing();
+
+  expect(getAlertedListingIds()).toEqual([listing.id]);
+});
