@@ -16,7 +16,7 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   return (
-    <Card className="gap-3">
+    <Card className="mb-3 gap-3">
       <View className="flex-row items-center gap-3">
         <IconTile icon="document-text-outline" tone="neutral" />
         <View className="flex-1">

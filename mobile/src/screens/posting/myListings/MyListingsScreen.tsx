@@ -71,10 +71,14 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>): Rea
   );
 
   const listHeader = (
-    <View className="gap-3 pb-3">
-      {listings && <OfflineBanner message="Connect to change your listings." />}
+    <View className="pt-2">
+      {listings && <OfflineBanner message="Connect to change your listings." className="mb-3" />}
       {listings && !isOffline && (
-        <FailureBanner error={error} action={{ label: 'Try again', onPress: refetch }} />
+        <FailureBanner
+          error={error}
+          action={{ label: 'Try again', onPress: refetch }}
+          className="mb-3"
+        />
       )}
       {draft && <DraftCard draft={draft} />}
     </View>

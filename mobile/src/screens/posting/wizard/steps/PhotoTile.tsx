@@ -50,7 +50,7 @@ export function PhotoTile({
                 variant="tag"
                 color="on-photo"
                 maxFontSizeMultiplier={1.2}
-                className="text-center"
+                className="max-w-[92px] text-center"
               >
                 {failureText}
               </Text>

@@ -17,7 +17,7 @@ function BrokerageReminder({ form }: { form: ListingForm }): ReactElement {
       message={
         isFlagged
           ? 'Your text mentions brokerage or commission, so a moderator will read it.'
-          : 'Post only a place that you own or live in.'
+          : 'Owners and tenants only, please.'
       }
     />
   );
@@ -28,6 +28,7 @@ export function PhotosStep(props: PhotosFieldProps): ReactElement {
   return (
     <>
       <PhotosField {...props} />
+      <BrokerageReminder form={form} />
       <FormTextField
         control={form.control}
         name="title"
@@ -47,7 +48,6 @@ export function PhotosStep(props: PhotosFieldProps): ReactElement {
         maxLength={MAX_DESCRIPTION_LENGTH}
         multiline
       />
-      <BrokerageReminder form={form} />
     </>
   );
 }

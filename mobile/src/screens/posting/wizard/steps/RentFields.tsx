@@ -1,6 +1,6 @@
 import { getRentUnitLabel, termsStepSchema } from '@barsati/domain';
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { RentGuideCard } from '../../../../components/listings/RentGuideCard';
@@ -22,15 +22,10 @@ export function RentFields({
   form: ListingForm;
   listingId: string;
 }): ReactElement {
-  const { control } = form;
+  const { control, trigger } = form;
   const today = useToday();
   const dateField = useFieldProps(control, 'availableFrom');
-  // The limit of the deposit depends on the rent.
-  const { field: rentField } = useController({
-    control,
-    name: 'rent',
-    rules: { deps: ['deposit'] },
-  });
+  const rent = useWatch({ control, name: 'rent' });
   const {
     lat,
     lng,
@@ -40,6 +35,11 @@ export function RentFields({
     bedroomCount = null,
   } = form.getValues();
   const subject = { lat, lng, propertyType, occupancy, peoplePerRoom, bedroomCount };
+
+  // The limit of the deposit depends on the rent.
+  useEffect(() => {
+    void trigger('deposit', { delayError: true });
+  }, [trigger, rent]);
 
   return (
     <>
@@ -64,7 +64,7 @@ export function RentFields({
       </View>
       <RentGuideCard
         subject={subject}
-        rent={termsStepSchema.shape.rent.safeParse(rentField.value).data ?? null}
+        rent={termsStepSchema.shape.rent.safeParse(rent).data ?? null}
         excludedListingId={listingId}
       />
     </>
