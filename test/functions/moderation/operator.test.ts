@@ -1,0 +1,106 @@
+import { getListingPath, getProfilePath, getRequirementPath } from '@barsati/domain';
+
+import { seedListing, seedRequirement, seedUser } from '../../../dev/factories/documents';
+import { runOperator } from '../../../scripts/operatorCommands';
+import { readDocument } from '../../support/readDocuments';
+import { setUpTestServer } from '../../support/testServer';
+
+const HIDDEN_AS_FAKE = { status: 'hidden', hiddenReason: 'fake' } as const;
+const server = setUpTestServer();
+
+const runCommand = (...args) => runOperator(['--project', 'demo-barsati', ...args], () => server);
+const readProfile = ({ id }) => readDocument(server, getProfilePath(id));
+const readListing = ({ id }) => readDocument(server, getListingPath(id));
+
+test.each(['user-1', 'Meera@Example.com', '98765 43210'])(
+  'grants the moderator role to the user named %s',
+  async (target) => {
+    const user = await seedUser(server, { id: 'user-1', email: 'meera@example.com' });
+    await server.auth.updateUser(user.id, { phoneNumber: '+919876543210' });
+
+    const output = await runCommand('grant-moderator', target);
+
+    expect(output).toBe('Set isModerator of user-1 to true');
+    expect(await readProfile(user)).toMatchObject({ isModerator: true });
+  },
+);
+
+test('revokes the moderator role', async () => {
+  const user = await seedUser(server, { isModerator: true });
+
+  await runCommand('revoke-moderator', user.id);
+
+  expect(await readProfile(user)).toMatchObject({ isModerator: false });
+});
+
+test('lifts a suspension and restores only the posts that it hid', async () => {
+  const user = await seedUser(server, { suspendedAt: Date.now() });
+  const fakeListing = await seedListing(server, { ownerId: user.id, ...HIDDEN_AS_FAKE });
+  const listing = await seedListing(server, {
+    ownerId: user.id,
+    status: 'hidden',
+    hiddenReason: 'account_suspended',
+  });
+
+  await runCommand('lift-suspension', user.email);
+
+  expect(await readProfile(user)).toMatchObject({ suspendedAt: null });
+  expect(await readListing(listing)).toMatchObject({ status: 'filled', hiddenReason: null });
+  expect(await readListing(fakeListing)).toMatchObject(HIDDEN_AS_FAKE);
+});
+
+test('restores a listing as filled, which its owner can reopen', async () => {
+  const user = await seedUser(server);
+  const listing = await seedListing(server, { ownerId: user.id, ...HIDDEN_AS_FAKE });
+
+  await runCommand('restore-listing', listing.id);
+
+  expect(await readListing(listing)).toMatchObject({ status: 'filled', hiddenReason: null });
+  await server.callAs(user, 'setListingStatus', { listingId: listing.id, status: 'active' });
+  expect(await readListing(listing)).toMatchObject({ status: 'active' });
+});
+
+test('restores a requirement as closed', async () => {
+  const user = await seedUser(server);
+  const { id } = await seedRequirement(server, { userId: user.id, ...HIDDEN_AS_FAKE });
+
+  await runCommand('restore-requirement', id);
+
+  expect(await readDocument(server, getRequirementPath(id))).toMatchObject({ status: 'closed' });
+});
+
+test.each([
+  ['is suspended', { suspendedAt: 1 }, HIDDEN_AS_FAKE],
+  ['is deleted', { deletedAt: 1 }, HIDDEN_AS_FAKE],
+  ['is not hidden', {}, {}],
+])('restore-listing fails with "%s"', async (expected, userFields, listingFields) => {
+  const user = await seedUser(server, userFields);
+  const { id } = await seedListing(server, { ownerId: user.id, ...listingFields });
+
+  await expect(runCommand('restore-listing', id)).rejects.toThrow(expected);
+});
+
+test.each([
+  ['grant-moderator', 'is deleted', { deletedAt: 1 }],
+  ['lift-suspension', 'is not suspended', {}],
+])('%s fails with "%s"', async (command, expected, userFields) => {
+  const user = await seedUser(server, userFields);
+
+  await expect(runCommand(command, user.id)).rejects.toThrow(expected);
+});
+
+test.each([
+  ['grant-moderator nobody@example.com', 'No account has email nobody@example.com'],
+  ['grant-moderator missing-user', 'No account has uid missing-user'],
+  ['grant-moderator 98765 43210', 'Expected --project, one command and one target'],
+  ['grant-moderator', 'Expected --project, one command and one target'],
+  ['restore-listing missing-listing', 'listings/missing-listing does not exist'],
+  ['restore-listing a/private/location', 'Invalid target'],
+  ['promote user-1', 'Unknown command "promote"'],
+])('"%s" fails with "%s"', async (commandLine, expected) => {
+  await expect(runCommand(...commandLine.split(' '))).rejects.toThrow(expected);
+});
+
+test('prints the usage for --help', async () => {
+  expect(await runCommand('--help')).toMatch(/^Usage: /);
+});
