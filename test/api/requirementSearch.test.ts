@@ -27,13 +27,11 @@ function createPointArbitrary(center) {
     min: -MAX_OFFSET_MILLIDEGREES,
     max: MAX_OFFSET_MILLIDEGREES,
   });
-  return fc
-    .tuple(offsetArbitrary, offsetArbitrary)
-    .map(([latOffset, lngOffset]) => ({
-      name: 'Locality',
-      lat: center.lat + latOffset / 1000,
-      lng: center.lng + lngOffset / 1000,
-    }));
+  return fc.tuple(offsetArbitrary, offsetArbitrary).map(([latOffset, lngOffset]) => ({
+    name: 'Locality',
+    lat: center.lat + latOffset / 1000,
+    lng: center.lng + lngOffset / 1000,
+  }));
 }
 
 const budgetArbitrary = fc

@@ -8,35 +8,21 @@ import {
   type Requirement,
 } from '@barsati/domain';
 
-import { formatCount, formatJoinedDate, formatShortDate, joinDetails } from './formats';
+import { formatCount, formatShortDate, joinDetails } from './formats';
 import { GENDER_LABELS, OCCUPANCY_LABELS, OCCUPATION_LABELS, PROPERTY_TYPE_LABELS } from './labels';
 
-/** Wraps before `lastDetail` and never inside it. The occupation "Other" is left out. */
-function buildAuthorCaption(
-  { gender }: Requirement,
-  profile: Profile | undefined,
-  lastDetail: string | undefined,
-): string {
+/** "Woman · Student". The occupation "Other" is left out, so the result can be empty. */
+export function describeAuthor({ gender }: Requirement, profile: Profile | undefined): string {
   const occupation = profile?.occupation ?? 'other';
   return joinDetails([
     gender && GENDER_LABELS[gender].label,
     occupation !== 'other' && OCCUPATION_LABELS[occupation].label,
-    lastDetail?.replace(/ /g, '\u00A0'),
   ]);
 }
 
-/** "Woman · Student · Joined Dec 2026" */
-export function describeAuthor(requirement: Requirement, profile: Profile | undefined): string {
-  return buildAuthorCaption(requirement, profile, profile && formatJoinedDate(profile.createdAt));
-}
-
-/** "Woman · Student · Wants a PG" */
-export function describeSeeker(requirement: Requirement, profile: Profile | undefined): string {
-  return buildAuthorCaption(
-    requirement,
-    profile,
-    `Wants ${getPropertyNoun(requirement.propertyType)}`,
-  );
+/** "Wants a PG near BTM Layout, Jayanagar" */
+export function describeRequirement(requirement: Requirement): string {
+  return `Wants ${getPropertyNoun(requirement.propertyType)} near ${formatLocalities(requirement)}`;
 }
 
 /** "PG, shared" */

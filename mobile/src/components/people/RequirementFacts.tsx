@@ -9,10 +9,15 @@ import { Text } from '../ui';
 interface RequirementFactsProps {
   requirement: Requirement;
   today: string;
+  locationText?: string;
 }
 
 /** The budget, move-in date and localities on a requirement's card. */
-export function RequirementFacts({ requirement, today }: RequirementFactsProps): ReactElement {
+export function RequirementFacts({
+  requirement,
+  today,
+  locationText = formatLocalities(requirement),
+}: RequirementFactsProps): ReactElement {
   return (
     <>
       <View className="flex-row flex-wrap gap-x-3 gap-y-2 rounded-input bg-background px-3 py-2.5">
@@ -31,7 +36,7 @@ export function RequirementFacts({ requirement, today }: RequirementFactsProps):
           <Text variant="label">{formatMoveIn(requirement, today)}</Text>
         </View>
       </View>
-      <IconCaption icon="location-outline" text={formatLocalities(requirement)} />
+      <IconCaption icon="location-outline" text={locationText} />
     </>
   );
 }

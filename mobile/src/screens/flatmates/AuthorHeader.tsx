@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { UserAvatar } from '../../components/people/UserAvatar';
 import { Icon, PressableArea, Skeleton, Text } from '../../components/ui';
 import type { PublicProfile } from '../../hooks/profiles';
-import { joinDetails } from '../../text/formats';
+import { formatJoinedDate, joinDetails } from '../../text/formats';
 import { describeAuthor } from '../../text/requirementText';
 
 interface AuthorHeaderProps {
@@ -17,12 +17,15 @@ interface AuthorHeaderProps {
 export function AuthorHeader({ requirement, author }: AuthorHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { profile, displayName, isDeleted } = author;
-  const caption = describeAuthor(requirement, profile);
+  const captions = [
+    describeAuthor(requirement, profile),
+    profile && formatJoinedDate(profile.createdAt),
+  ].filter(Boolean);
 
   return (
     <PressableArea
       role="link"
-      label={joinDetails([displayName, caption, 'View profile'])}
+      label={joinDetails([displayName, ...captions, 'View profile'])}
       isDisabled={isDeleted}
       onPress={() => navigation.navigate('PublicProfile', { userId: requirement.userId })}
       className="flex-row items-center gap-3.5"
@@ -34,9 +37,11 @@ export function AuthorHeader({ requirement, author }: AuthorHeaderProps): ReactE
         ) : (
           <Text variant="title">{displayName}</Text>
         )}
-        <Text variant="caption" color="muted">
-          {caption}
-        </Text>
+        {captions.map((caption) => (
+          <Text key={caption} variant="caption" color="muted">
+            {caption}
+          </Text>
+        ))}
       </View>
       {!isDeleted && <Icon name="chevron-forward" color="muted" size={18} />}
     </PressableArea>

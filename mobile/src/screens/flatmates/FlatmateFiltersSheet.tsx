@@ -11,12 +11,12 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import type { z } from 'zod';
 
 import { LifestyleTagsField } from '../../components/people/LifestyleTagsField';
 import { RupeeRangeFields } from '../../components/RupeeRangeFields';
-import { Button, Sheet, SingleChoiceChips, Slider } from '../../components/ui';
+import { FilterActions } from '../../components/search/FilterActions';
+import { Sheet, SingleChoiceChips, Slider } from '../../components/ui';
 import { useFieldProps } from '../../hooks/forms';
 import { getDefaultRadiusKm, useCurrentSearch, useSearchActions } from '../../hooks/searchCriteria';
 import { buildOptions, GENDER_LABELS } from '../../text/labels';
@@ -71,12 +71,7 @@ export function FlatmateFiltersSheet({
     onClose();
   }
 
-  const footer = (
-    <View className="flex-row gap-2">
-      <Button label="Reset" variant="secondary" onPress={resetFilters} />
-      <Button label="Apply" className="flex-1" onPress={handleSubmit(applyFilters)} />
-    </View>
-  );
+  const footer = <FilterActions onReset={resetFilters} onApply={handleSubmit(applyFilters)} />;
 
   return (
     <Sheet

@@ -1,7 +1,7 @@
 import {
   computeMatchFactors,
   computeMatchScore,
-  summarizeRequirement,
+  formatRupeeRange,
   type Requirement,
 } from '@barsati/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -15,7 +15,7 @@ import { Card, PressableArea, ProgressRing, Skeleton, Text } from '../../compone
 import { usePublicProfile } from '../../hooks/profiles';
 import { useMatchViewer } from '../../hooks/requirements';
 import { joinDetails } from '../../text/formats';
-import { describeSeeker, formatMoveIn } from '../../text/requirementText';
+import { describeAuthor, describeRequirement, formatMoveIn } from '../../text/requirementText';
 import { getMatchPost } from './getMatchPost';
 
 const MAX_CARD_TAGS = 4;
@@ -34,12 +34,13 @@ export const RequirementCard = memo(function RequirementCard({
   const { profile, displayName } = usePublicProfile(requirement.userId);
   const post = getMatchPost(requirement);
   const score = computeMatchScore(viewer, post);
-  const caption = describeSeeker(requirement, profile);
+  const caption = describeAuthor(requirement, profile);
   const label = joinDetails([
     displayName,
     `${score}% match`,
     caption,
-    summarizeRequirement(requirement).subtitle,
+    describeRequirement(requirement),
+    formatRupeeRange(post.budget.min, post.budget.max),
     `Move-in ${formatMoveIn(requirement, today)}`,
   ]);
 
@@ -51,9 +52,9 @@ export const RequirementCard = memo(function RequirementCard({
         onPress={() => navigation.navigate('RequirementDetail', { requirementId: requirement.id })}
         className="gap-3 p-4"
       >
-        <View className="flex-row items-center gap-3">
-          <UserAvatar profile={profile} size={52} />
-          <View className="flex-1">
+        <View className="flex-row items-center">
+          <UserAvatar profile={profile} size={44} />
+          <View className="ml-2.5 mr-1.5 flex-1">
             {displayName === undefined ? (
               <Skeleton className="my-1 h-4 w-2/3 rounded-full" />
             ) : (
@@ -61,13 +62,19 @@ export const RequirementCard = memo(function RequirementCard({
                 {displayName}
               </Text>
             )}
-            <Text variant="caption" color="muted">
-              {caption}
-            </Text>
+            {caption !== '' && (
+              <Text variant="caption" color="muted">
+                {caption}
+              </Text>
+            )}
           </View>
           <ProgressRing percent={score} />
         </View>
-        <RequirementFacts requirement={requirement} today={today} />
+        <RequirementFacts
+          requirement={requirement}
+          locationText={describeRequirement(requirement)}
+          today={today}
+        />
         <MatchTagList
           tags={post.tags}
           sharedTags={computeMatchFactors(viewer, post).sharedTags}
