@@ -10,6 +10,8 @@ interface EmulatorConnection {
   emulators: EmulatorPorts;
   persistence: Persistence;
   appName?: string;
+  /** Uses a Firestore project of its own, where no trigger fires, as `userId` with no sign-in. */
+  isolation?: { projectId: string; userId: string };
 }
 
 export function createEmulatorClients({
@@ -17,12 +19,18 @@ export function createEmulatorClients({
   emulators,
   persistence,
   appName,
+  isolation,
 }: EmulatorConnection): FirebaseClients {
-  const app = initializeApp({ projectId: DEV_PROJECT_ID, apiKey: 'demo-api-key' }, appName);
+  const app = initializeApp(
+    { projectId: isolation?.projectId ?? DEV_PROJECT_ID, apiKey: 'demo-api-key' },
+    appName,
+  );
   const clients = createFirebaseClients(app, persistence, getEmulatorFunctionsUrl(host, emulators));
   connectAuthEmulator(clients.auth, `http://${host}:${emulators.auth.port}`, {
     disableWarnings: true,
   });
-  connectFirestoreEmulator(clients.firestore, host, emulators.firestore.port);
+  connectFirestoreEmulator(clients.firestore, host, emulators.firestore.port, {
+    mockUserToken: isolation && { sub: isolation.userId },
+  });
   return clients;
 }

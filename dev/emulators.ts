@@ -5,6 +5,7 @@ import testConfig from '../firebase.test.json';
 
 export const DEV_PROJECT_ID = 'demo-barsati';
 export const DEV_SUPPORT_EMAIL = 'support@example.com';
+export const DEV_HMAC_SECRET = 'dev-hmac-secret';
 
 export type EmulatorPorts = Record<'auth' | 'firestore' | 'functions', { port: number }>;
 

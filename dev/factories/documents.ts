@@ -56,8 +56,11 @@ export async function seedUser(
 }
 
 /** Records an upload without storing an image, and returns its key. */
-export async function seedUpload({ firestore }: AdminClients, ownerId: string): Promise<string> {
-  const photoKey = buildPhotoKey(ownerId);
+export async function seedUpload(
+  { firestore }: AdminClients,
+  ownerId: string,
+  photoKey: string = buildPhotoKey(ownerId),
+): Promise<string> {
   await getUploadRef(firestore, photoKey).set({
     photoKey,
     ownerId,

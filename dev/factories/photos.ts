@@ -5,6 +5,7 @@ import { encodePhoto } from '../../functions/src/photos/encodePhoto';
 import { DEV_EMULATORS, getEmulatorFunctionsUrl } from '../emulators';
 import { createDiskMediaStore } from '../fakes/diskMediaStore';
 import { seedUpload, type AdminClients } from './documents';
+import { buildStableId } from './values';
 
 // Both paths are relative to the repository root, where npm runs every script.
 const MEDIA_DIRECTORY = 'dev/.data/media';
@@ -31,8 +32,10 @@ export function seedPhotos(
   sampleNames: string[],
 ): Promise<string[]> {
   return Promise.all(
-    sampleNames.map(async (sampleName) => {
-      const photoKey = await seedUpload(admin, ownerId);
+    sampleNames.map(async (sampleName, index) => {
+      // A stable key, so that each run of the seed reuses the files of the last one.
+      const photoKey = `${ownerId}/${buildStableId(`${sampleName} ${index}`)}`;
+      await seedUpload(admin, ownerId, photoKey);
       await mediaStore.upload(await encodeSample(sampleName), photoKey);
       return photoKey;
     }),

@@ -8,9 +8,15 @@ import {
   type Requirement,
   type RequirementInput,
 } from '@barsati/domain';
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 const KORAMANGALA = { lat: 12.935, lng: 77.625 };
+
+/** A valid UUID that is the same for the same `name`. */
+export function buildStableId(name: string): string {
+  const hash = createHash('sha256').update(name).digest('hex');
+  return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
+}
 
 export function buildPhotoKey(ownerId: string): string {
   return `${ownerId}/${randomUUID()}`;
