@@ -54,7 +54,7 @@ module.exports = {
   projects: [
     createNodeProject('unit', ['{domain,mobile,functions,dev}/**/*.test.ts']),
     createNodeProject('server', ['test/{functions,rules}/**/*.test.ts']),
-    createAppProject('ios', ['test/{acceptance,screens}/**/!(*.android).test.{ts,tsx}']),
+    createAppProject('ios', ['test/{acceptance,api,screens}/**/!(*.android).test.{ts,tsx}']),
     createAppProject('android', ['test/acceptance/**/*.test.tsx', 'test/**/*.android.test.tsx']),
   ],
 };

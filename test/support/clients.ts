@@ -13,12 +13,17 @@ const openApps = new Set();
 // The SDK logs each dropped connection, which the offline tests cause on purpose.
 setLogLevel('silent');
 
-export function openBackend(persistence = inMemoryPersistence, appName = randomUUID()) {
+export function openBackend(
+  persistence = inMemoryPersistence,
+  appName = randomUUID(),
+  isolation = undefined,
+) {
   const clients = createEmulatorClients({
     host: '127.0.0.1',
     emulators: TEST_EMULATORS,
     persistence,
     appName,
+    isolation,
   });
   const { app } = clients.auth;
   openApps.add(app);
@@ -38,4 +43,10 @@ export async function connectAs(user: { id: string }) {
   const { backend } = openBackend();
   await backend.auth.signIn(await admin.auth.createCustomToken(user.id));
   return backend;
+}
+
+/** The app's own Firestore API over the project of `setUpTestServer`, for tests with bulk data. */
+export function connectToServerAs({ auth }, user: { id: string }) {
+  const { projectId } = auth.app.options;
+  return openBackend(inMemoryPersistence, randomUUID(), { projectId, userId: user.id }).backend;
 }

@@ -1,7 +1,9 @@
+import { once } from 'node:events';
 import { setTimeout as setNodeTimeout } from 'node:timers';
 
 const nodeFetch = globalThis.fetch;
 let connection = new AbortController();
+let stalledConnection = null;
 
 /** While the network is down, every open and new request of the client SDKs fails. */
 export function setNetworkDown(isDown: boolean) {
@@ -9,10 +11,17 @@ export function setNetworkDown(isDown: boolean) {
   else if (connection.signal.aborted) connection = new AbortController();
 }
 
-globalThis.fetch = (input, init) => {
+/** New requests get no reply until `setNetworkDown(true)` fails them. */
+export function stallNetwork() {
+  stalledConnection = connection;
+}
+
+globalThis.fetch = async (input, init) => {
+  const { signal } = connection;
+  if (connection === stalledConnection && !signal.aborted) await once(signal, 'abort');
   // The Firestore emulator closes WebChannel sockets that Node's fetch would reuse.
   if (input instanceof Request) input.headers.set('connection', 'close');
-  return nodeFetch(input, { ...init, signal: connection.signal });
+  return nodeFetch(input, { ...init, signal });
 };
 
 // WebChannel leaves timeouts pending after deleteApp(). An unreferenced timer lets Jest exit.

@@ -7,6 +7,7 @@ import { seedListing, seedRequirement, seedUser } from '../../dev/factories/docu
 import { createFakePhonePushService } from '../../dev/fakes/fakePhonePushService';
 import { App } from '../../mobile/src/App';
 import { deviceViews } from '../../mobile/src/services/views/deviceViews';
+import { baseApi } from '../../mobile/src/store/endpoints/baseApi';
 import { startStore } from '../../mobile/src/store/store';
 import { createFakeDeviceStatus } from '../fakes/fakeDeviceStatus';
 import { createFakeGeocoder } from '../fakes/fakeGeocoder';
@@ -41,6 +42,8 @@ function createTestApp(city: TestCity) {
     stopProcess = async () => {
       rootTask.cancel();
       unmount();
+      // Aborts the open requests, as the end of a process would.
+      store.dispatch(baseApi.util.resetApiState());
       await closeBackend();
     };
     return backend;
@@ -100,6 +103,7 @@ export function setUpTestApp() {
   });
 
   afterEach(async () => {
+    setNetworkDown(true);
     await app.kill();
     await closeAllBackends();
     setNetworkDown(false);

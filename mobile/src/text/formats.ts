@@ -16,8 +16,9 @@ export function joinDetails(parts: (string | null | undefined | false)[]): strin
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Skips leading initials, as in "K. S. Chithra". */
 export function getFirstName(name: string): string {
-  return name.replace(/\s.*/s, '');
+  return name.split(/[\s.]+/).find((word) => word.length > 1) ?? name;
 }
 
 export function formatDistance(distanceKm: number): string {

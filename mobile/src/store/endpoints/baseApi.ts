@@ -30,7 +30,7 @@ type QueryFn<Result, Argument> = (
 export function createQueryFn<Result, Argument>(
   sendRequest: (context: RequestContext, argument: Argument) => Promise<Result>,
 ): QueryFn<Result, Argument> {
-  return async (argument, { extra }) => {
+  return async (argument, { extra, signal }) => {
     try {
       // RTK Query types the thunk argument as unknown.
       const result = await sendRequest(extra as RequestContext, argument);
@@ -38,7 +38,9 @@ export function createQueryFn<Result, Argument>(
       return { data: (result ?? null) as Result };
     } catch (error) {
       const failure = toFailure(error);
-      if (failure.reason === 'unknown') console.error('Unexpected request error', error);
+      if (failure.reason === 'unknown' && !signal.aborted) {
+        console.error('Unexpected request error', error);
+      }
       return { error: failure };
     }
   };
