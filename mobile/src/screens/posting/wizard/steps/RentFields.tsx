@@ -38,7 +38,7 @@ export function RentFields({
 
   // The limit of the deposit depends on the rent.
   useEffect(() => {
-    void trigger('deposit', { delayError: true });
+    void trigger('deposit');
   }, [trigger, rent]);
 
   return (
