@@ -44,7 +44,12 @@ function createAppProject(platform, testPatterns) {
     },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts', '<rootDir>/test/support/network.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setupApp.ts',
+      '<rootDir>/test/support/network.ts',
+      '<rootDir>/test/support/xmlHttpRequest.ts',
+      '<rootDir>/test/support/setupIndexCheck.ts',
+    ],
   };
 }
 
@@ -53,7 +58,10 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     createNodeProject('unit', ['{domain,mobile,functions,dev}/**/*.test.ts']),
-    createNodeProject('server', ['test/{functions,rules}/**/*.test.ts']),
+    {
+      ...createNodeProject('server', ['test/{functions,rules}/**/*.test.ts']),
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupIndexCheck.ts'],
+    },
     createAppProject('ios', ['test/{acceptance,api,screens}/**/!(*.android).test.{ts,tsx}']),
     createAppProject('android', ['test/acceptance/**/*.test.tsx', 'test/**/*.android.test.tsx']),
   ],
