@@ -16,7 +16,7 @@ import {
 import { z } from 'zod';
 
 import { RefusalError } from '../core/refusal';
-import { retryOnConflict } from './retryOnConflict';
+import { retryOnConflict } from '../core/preconditions';
 
 const SLIDING_WINDOWS = {
   contact: [

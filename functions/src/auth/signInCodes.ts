@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
 import { hashCode } from './hashes';
-import { retryOnConflict } from './retryOnConflict';
+import { retryOnConflict } from '../core/preconditions';
 
 const storedCodeSchema = z
   .object({ codeHash: z.string(), attemptCount: z.number(), expiresAt: instantSchema })

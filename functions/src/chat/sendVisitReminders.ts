@@ -3,7 +3,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { readPages } from '../core/pagination';
-import { updateIfUnchanged } from '../core/updateIfUnchanged';
+import { updateIfUnchanged } from '../core/preconditions';
 import { sendPush, type Push } from '../notifications/sendPush';
 import { formatVisitTime } from './visitPush';
 

@@ -14,7 +14,7 @@ import {
 
 import type { ServerContext } from '../core/context';
 import { readPages } from '../core/pagination';
-import { updateIfUnchanged } from '../core/updateIfUnchanged';
+import { updateIfUnchanged } from '../core/preconditions';
 import { sendPush } from '../notifications/sendPush';
 import { expirePosts } from '../posts/expirePosts';
 import { LISTINGS } from '../posts/postCollections';

@@ -5,6 +5,10 @@ import { z } from 'zod';
 import type { ServerContext } from '../core/context';
 import type { HttpResponse } from '../core/httpFunctions';
 import { RefusalError } from '../core/refusal';
+import { findActiveListing } from '../listings/findActiveListing';
+
+/** The public page names its photo `cover/{listingId}`, because a real key has the poster's id. */
+export const COVER_ALIAS_PREFIX = 'cover/';
 
 /** Cached copies of a deleted account's photos expire by the time of its purge. */
 const CACHE_LIFETIME_SECONDS = (PURGE_DELAY_DAYS * DAY_MS) / SECOND_MS;
@@ -16,7 +20,7 @@ const photoRequestSchema = z.object({
 
 /** `GET /{photoKey}?size=`. It needs no sign-in, because link previews load the cover photo. */
 export async function getPhoto(
-  { mediaStore }: ServerContext,
+  { firestore, mediaStore }: ServerContext,
   { path, query }: Request,
 ): Promise<HttpResponse> {
   const { data } = photoRequestSchema.safeParse({ photoKey: path.slice(1), size: query.size });
@@ -24,13 +28,20 @@ export async function getPhoto(
     throw new RefusalError('invalid_input', `Expected /{photoKey}?size=${PHOTO_SIZES.join('|')}`);
   }
 
-  const image = await mediaStore.download(data.photoKey, data.size);
+  const isAlias = data.photoKey.startsWith(COVER_ALIAS_PREFIX);
+  const photoKey = isAlias
+    ? (await findActiveListing(firestore, data.photoKey.slice(COVER_ALIAS_PREFIX.length)))
+        ?.photos[0]
+    : data.photoKey;
+  const image = photoKey === undefined ? null : await mediaStore.download(photoKey, data.size);
   if (image === null) return { status: 404, headers: { 'Cache-Control': 'no-store' } };
   return {
     status: 200,
     headers: {
       'Content-Type': 'image/jpeg',
-      'Cache-Control': `public, max-age=${CACHE_LIFETIME_SECONDS}, immutable`,
+      'Cache-Control': isAlias
+        ? 'public, max-age=60'
+        : `public, max-age=${CACHE_LIFETIME_SECONDS}, immutable`,
     },
     body: image,
   };

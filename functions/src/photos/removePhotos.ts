@@ -3,7 +3,7 @@ import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { readPages } from '../core/pagination';
-import { updateIfUnchanged } from '../core/updateIfUnchanged';
+import { updateIfUnchanged } from '../core/preconditions';
 import { getUploadRef, hasRemovalLease, parseUpload } from './uploads';
 
 async function removeUploadIfUnused(

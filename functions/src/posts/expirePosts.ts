@@ -1,7 +1,7 @@
 import { Timestamp, type Query } from 'firebase-admin/firestore';
 
 import { readPages } from '../core/pagination';
-import { updateIfUnchanged } from '../core/updateIfUnchanged';
+import { updateIfUnchanged } from '../core/preconditions';
 
 /** Sets `status` on each result of `query`. A post that changes meanwhile is left to the next run. */
 export async function expirePosts(

@@ -22,7 +22,7 @@ test('shows an active listing with a link that opens it in the app', async () =>
   expect([status, contentType]).toEqual([200, 'text/html; charset=utf-8']);
   expect(html).toContain('<h1>छत वाला कमरा</h1>');
   expect(html).toContain('<strong>₹1,25,000</strong>');
-  expect(html).toContain(`src="../getPhoto/${listing.photos[0]}?size=card"`);
+  expect(html).toContain(`src="../getPhoto/cover/${listing.id}?size=card"`);
   expect(html).toContain(`href="barsati://listings/${listing.id}"`);
 });
 
@@ -36,7 +36,7 @@ test('has link-preview tags', async () => {
     '"og:description" content="₹7,500/month per person · Koramangala, Bengaluru"',
   );
   expect(html).toContain(
-    `"og:image" content="${server.mediaStore.getUrl(listing.photos[0], 'card')}"`,
+    `"og:image" content="${server.mediaStore.getUrl(`cover/${listing.id}`, 'card')}"`,
   );
 });
 
@@ -53,6 +53,34 @@ test("omits the poster's name, the address and the description", async () => {
   expect(status).toBe(200);
   expect(html).not.toMatch(/Meera|Temple Road|98765 43210/);
 });
+
+test("omits the poster's id", async () => {
+  const listing = await seedListing(server);
+
+  expect((await fetchPage(listing.id)).html).not.toContain(listing.ownerId);
+});
+
+test.each([
+  ['active', 200],
+  ['filled', 404],
+])(
+  'answers a request for the cover of a listing that is %s with %d',
+  async (status, expectedHttpStatus) => {
+    const listing = await seedListing(server, { status });
+    const image = Buffer.from('image');
+    await server.mediaStore.upload(
+      { full: image, card: image, thumbnail: image },
+      listing.photos[0],
+    );
+
+    const response = await fetchFunction(
+      server.functions.getPhoto,
+      `/cover/${listing.id}?size=card`,
+    );
+
+    expect(response.status).toBe(expectedHttpStatus);
+  },
+);
 
 test("escapes users' text", async () => {
   const markup = '"><b>Tom & Jerry</b>';

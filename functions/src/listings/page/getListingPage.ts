@@ -1,15 +1,8 @@
-import {
-  documentIdSchema,
-  getListingPath,
-  listingSchema,
-  parseDocument,
-  type Listing,
-} from '@barsati/domain';
-import type { Firestore } from 'firebase-admin/firestore';
 import type { Request } from 'firebase-functions/https';
 
 import type { ServerContext } from '../../core/context';
 import type { HttpResponse } from '../../core/httpFunctions';
+import { findActiveListing } from '../findActiveListing';
 import { renderListingPage, renderUnavailablePage } from './renderPage';
 
 const PAGE_HEADERS = {
@@ -17,12 +10,6 @@ const PAGE_HEADERS = {
   'Cache-Control': 'public, max-age=60',
   'Content-Security-Policy': "default-src 'none'; img-src 'self' data:; style-src 'unsafe-inline'",
 };
-
-async function findActiveListing(firestore: Firestore, listingId: string): Promise<Listing | null> {
-  if (!documentIdSchema.safeParse(listingId).success) return null;
-  const snapshot = await firestore.doc(getListingPath(listingId)).get();
-  return snapshot.get('status') === 'active' ? parseDocument(listingSchema, snapshot) : null;
-}
 
 /** `GET /{listingId}`. Every listing that is not active gets the same page as an unknown id. */
 export async function getListingPage(

@@ -7,6 +7,7 @@ import {
   type Listing,
 } from '@barsati/domain';
 
+import { COVER_ALIAS_PREFIX } from '../../photos/getPhoto';
 import type { MediaStore } from '../../services/services';
 import { LOCATION_ICON, LOGO, UNAVAILABLE_ILLUSTRATION } from './graphics';
 import { STYLESHEET } from './stylesheet';
@@ -52,7 +53,7 @@ function renderDocument({ title, description, imageUrl }: PageMetadata, mainHtml
 }
 
 export function renderListingPage(listing: Listing, mediaStore: MediaStore): string {
-  const [coverKey = ''] = listing.photos;
+  const coverKey = `${COVER_ALIAS_PREFIX}${listing.id}`;
   const rent = formatRupees(listing.rent);
   const rentUnit = getRentUnitLabel(listing);
   const location = [...new Set([listing.locality, listing.city])].join(', ');

@@ -1,4 +1,4 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
+import { GrpcStatus, type DocumentData, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 const conflictErrorSchema = z.object({
@@ -23,5 +23,19 @@ export async function retryOnConflict(operation: () => Promise<void>): Promise<v
       const isConflict = conflictErrorSchema.safeParse(error).success;
       if (!isConflict || conflictCount === MAX_CONFLICT_COUNT) throw error;
     }
+  }
+}
+
+/** Resolves to false, and writes nothing, when the document changed or was deleted after `snapshot`. */
+export async function updateIfUnchanged(
+  snapshot: DocumentSnapshot,
+  fields: DocumentData,
+): Promise<boolean> {
+  try {
+    await snapshot.ref.update(fields, { lastUpdateTime: snapshot.updateTime });
+    return true;
+  } catch (error) {
+    if (conflictErrorSchema.safeParse(error).success) return false;
+    throw error;
   }
 }
