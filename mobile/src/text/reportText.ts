@@ -7,7 +7,7 @@ export const REPORT_REASON_LABELS: Record<ReportReason, { label: string; icon: I
   broker: { label: 'Broker', icon: 'cash-outline' },
   offensive: { label: 'Offensive', icon: 'sad-outline' },
   spam: { label: 'Spam', icon: 'megaphone-outline' },
-  other: { label: 'Something else', icon: 'help-circle-outline' },
+  other: { label: 'Other', icon: 'help-circle-outline' },
 };
 
 export const REPORT_TARGET_LABELS: Record<ReportTarget['targetType'], string> = {

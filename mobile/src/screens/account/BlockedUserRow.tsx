@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { UserAvatar } from '../../components/people/UserAvatar';
 import { Button, Card, PressableArea, Skeleton, Text } from '../../components/ui';
@@ -35,9 +36,11 @@ export function BlockedUserRow({ userId, onUnblock }: BlockedUserRowProps): Reac
         className="flex-1 flex-row items-center gap-3"
       >
         <UserAvatar profile={profile} />
-        <Text variant="label" numberOfLines={2} className="flex-1">
-          {displayName}
-        </Text>
+        <View className="flex-1">
+          <Text variant="label" numberOfLines={2}>
+            {displayName}
+          </Text>
+        </View>
       </PressableArea>
       <Button
         label="Unblock"

@@ -22,8 +22,8 @@ import { ReportCardSkeleton } from './ReportCardSkeleton';
 import { SanctionSheet } from './SanctionSheet';
 
 const SOURCE_OPTIONS: ChoiceOption<Report['source']>[] = [
-  { value: 'user', label: 'User reports', icon: 'flag-outline' },
-  { value: 'automatic', label: 'Automatic flags', icon: 'flash-outline' },
+  { value: 'user', label: 'User reports' },
+  { value: 'automatic', label: 'Automatic flags' },
 ];
 
 export function ModerationScreen(): ReactElement {
