@@ -1,13 +1,10 @@
 import {
   getMessagesPath,
-  getProfilePath,
   messageSchema,
   parseDocument,
-  profileSchema,
   timestampSchema,
   type Message,
   type Page,
-  type RefusalReason,
 } from '@barsati/domain';
 import {
   collection,
@@ -27,6 +24,7 @@ import {
 
 import type { FirebaseClients } from './clients';
 import { RequestError, toFailure } from './failure';
+import { fetchDenialReason } from './messageDenial';
 import { fetchDocument, fetchSnapshots, type Subscription } from './reads';
 import { applyTimeout } from './timeout';
 
@@ -79,13 +77,6 @@ export function createMessagesApi({ firestore }: FirebaseClients): MessagesApi {
     );
   }
 
-  /** The rules give no reason. A block and an inactive recipient remain once the sender is active. */
-  async function fetchDenialReason(senderId: string): Promise<RefusalReason> {
-    const sender = await fetchDocument(doc(firestore, getProfilePath(senderId)), profileSchema);
-    if (sender === null || sender.deletedAt !== null) return 'account_deleted';
-    return sender.suspendedAt === null ? 'recipient_unavailable' : 'account_suspended';
-  }
-
   return {
     watchLatestMessages: (conversationId) => (onValue, onError) =>
       onSnapshot(
@@ -112,7 +103,7 @@ export function createMessagesApi({ firestore }: FirebaseClients): MessagesApi {
         if (toFailure(error).reason !== 'not_allowed') throw error;
         // The SDK replays an unacknowledged create, which the rules then deny as an update.
         if ((await fetchDocument(reference, messageSchema)) !== null) return;
-        const reason = await fetchDenialReason(senderId);
+        const reason = await fetchDenialReason(firestore, conversationId, senderId);
         throw new RequestError({ reason }, `The rules denied the creation of ${reference.path}`);
       }
     },

@@ -104,7 +104,7 @@ test('Chats and a thread', async ({ page, phone }) => {
   await phone.press('Accept');
   await phone.waitForText('Visit confirmed');
   await phone.saveScreenshot('thread-visit-confirmed');
-  await page.getByText('Visit confirmed').waitFor({ state: 'hidden' });
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await phone.press('Change');
   await phone.press('Propose new time');
   await phone.saveScreenshot('thread-visit-change');

@@ -153,18 +153,30 @@ test('one clientId sent twice is one sent message, even after a block', async ()
   expect(await readMessageBodies(conversationId)).toEqual(['Once']);
 });
 
-test("a suspended sender's denied write is not reported as a block", async () => {
+test.each([
+  ['seeker', 'account_suspended'],
+  ['owner', 'recipient_unavailable'],
+])("with the %s suspended, the seeker's send fails with %s", async (suspendedRole, reason) => {
+  const chat = await seedChat(app);
+  const { messages } = await connectAs(chat.seeker);
+  const message = { id: randomUUID(), senderId: chat.seeker.id, body: 'Hello' };
+  await admin.firestore
+    .doc(getProfilePath(chat[suspendedRole].id))
+    .update({ suspendedAt: new Date() });
+
+  const sendPromise = messages.sendMessage(chat.conversationId, message);
+
+  await expect(sendPromise).rejects.toMatchObject({ failure: { reason } });
+});
+
+test('a denied write between active, unblocked users is not reported as a block', async () => {
   const { seeker, conversationId } = await seedChat(app);
   const { messages } = await connectAs(seeker);
-  await admin.firestore.doc(getProfilePath(seeker.id)).update({ suspendedAt: new Date() });
+  const blankMessage = { id: randomUUID(), senderId: seeker.id, body: ' ' };
 
-  const sendPromise = messages.sendMessage(conversationId, {
-    id: randomUUID(),
-    senderId: seeker.id,
-    body: 'Hello',
-  });
+  const sendPromise = messages.sendMessage(conversationId, blankMessage);
 
-  await expect(sendPromise).rejects.toMatchObject({ failure: { reason: 'account_suspended' } });
+  await expect(sendPromise).rejects.toMatchObject({ failure: { reason: 'unknown' } });
 });
 
 test('after more than a page arrives while offline, paging yields each message, 1 µs apart, once', async () => {

@@ -1,5 +1,6 @@
 import {
   conversationSchema,
+  getParticipantSuffix,
   PAGE_SIZE,
   profileSchema,
   type CallablePayload,
@@ -27,6 +28,8 @@ export const storedConversationsSchema = z.object({
   totalUnreadCount: z.number(),
 });
 export type StoredConversations = z.infer<typeof storedConversationsSchema>;
+
+type ReadPosition = CallablePayload<'markConversationRead'> & { readerId: string };
 
 interface ConversationsState {
   lists: Partial<Record<ConversationFilter, ConversationList>>;
@@ -66,6 +69,17 @@ export const conversationsSlice = createSlice({
     ) {
       state.lists[payload.filter] = payload.list;
     },
+    /** Clears the badge ahead of the server, which an offline phone cannot reach. */
+    messagesRead(
+      state,
+      { payload: { conversationId, lastReadMessageId, readerId } }: PayloadAction<ReadPosition>,
+    ) {
+      for (const list of Object.values(state.lists)) {
+        const conversation = list?.conversations.find(({ id }) => id === conversationId);
+        if (conversation?.lastMessage?.id === lastReadMessageId)
+          conversation[`unreadCount${getParticipantSuffix(conversation, readerId)}`] = 0;
+      }
+    },
     participantReceived(state, { payload: participant }: PayloadAction<Participant>) {
       state.participantsById[participant.id] = participant;
     },
@@ -85,15 +99,13 @@ export const conversationsSlice = createSlice({
   },
 });
 
-export const messagesRead = createAction<CallablePayload<'markConversationRead'>>(
-  'conversations/messagesRead',
-);
 export const readReceiptSent = createAction('conversations/readReceiptSent');
 export const {
   conversationsRestored,
   conversationFilterSelected,
   conversationPageRequested,
   conversationsReceived,
+  messagesRead,
   participantReceived,
   totalUnreadCountReceived,
 } = conversationsSlice.actions;

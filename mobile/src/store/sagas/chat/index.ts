@@ -1,6 +1,7 @@
 import { all } from 'typed-redux-saga';
 
 import type { AccountFeature } from '../accountFeature';
+import { runAndLogError } from '../runAndLogError';
 import { persistCache, restoreState } from '../storedState';
 import { watchConversationLists } from './conversationLists';
 import { runMessageQueue } from './messageQueue';
@@ -22,8 +23,11 @@ export const chatFeature: AccountFeature = {
       persistCache(userId, storedConversations),
       persistCache(userId, storedThreads),
       persistCache(userId, storedComposerTexts),
-      watchConversationLists(userId, backend),
-      watchOpenThread(userId, backend),
+      // An error in either of these must not stop the queue.
+      runAndLogError('Watching the conversation lists', () =>
+        watchConversationLists(userId, backend),
+      ),
+      runAndLogError('Watching the open thread', () => watchOpenThread(userId, backend)),
     ]);
   },
 };

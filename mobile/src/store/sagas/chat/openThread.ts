@@ -59,15 +59,15 @@ function trackReadPosition(userId: string, conversationId: string): SagaGenerato
     (state) => selectUnreadMessageId(state, conversationId, userId),
     function* (lastReadMessageId) {
       if (lastReadMessageId !== null)
-        yield* put(messagesRead({ conversationId, lastReadMessageId }));
+        yield* put(messagesRead({ conversationId, lastReadMessageId, readerId: userId }));
     },
   );
 }
 
 /** Runs apart from the thread's sagas, so that leaving the thread does not cancel a receipt. */
 function* sendReadReceipts(backend: Backend): SagaGenerator<void> {
-  yield* takeEvery(messagesRead, function* ({ payload }) {
-    yield* retryUntilAnswered(() => backend.callFunction('markConversationRead', payload));
+  yield* takeEvery(messagesRead, function* ({ payload: { readerId, ...receipt } }) {
+    yield* retryUntilAnswered(() => backend.callFunction('markConversationRead', receipt));
     yield* put(readReceiptSent());
   });
 }
