@@ -67,7 +67,7 @@ export function RentGuideCard({
           Rents nearby
         </Text>
         <Text variant="caption" color="muted">
-          Asked for {sampleCount} similar places within {RENT_GUIDE_RADIUS_KM} km
+          Based on {sampleCount} similar places within {RENT_GUIDE_RADIUS_KM} km
         </Text>
       </View>
       <View aria-hidden className="mx-2.5 h-5 justify-center">

@@ -52,7 +52,7 @@ export const { selectConfirmedSavedListingIds } = savedListingsSlice.selectors;
 
 /** Includes the pending changes. */
 export const selectSavedListingIds = createSelector(
-  [savedListingsSlice.selectSlice],
+  [(state: { savedListings: SavedListingsState }) => state.savedListings],
   ({ confirmedIds, pendingChanges }) =>
     Object.values(pendingChanges).reduce(applyChange, confirmedIds),
 );

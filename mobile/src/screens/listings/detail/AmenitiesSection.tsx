@@ -12,7 +12,7 @@ export function AmenitiesSection({ amenities }: { amenities: Amenity[] }): React
     <DetailSection title="Amenities">
       <View className="mt-1 flex-row flex-wrap gap-y-2.5">
         {amenities.map((amenity) => (
-          <View key={amenity} className="w-1/2 flex-row items-center gap-2 pr-1">
+          <View key={amenity} className="w-1/2 flex-row items-center gap-2 pr-3">
             <IconTile icon={AMENITY_LABELS[amenity].icon} />
             <Text variant="captionStrong" className="shrink">
               {AMENITY_LABELS[amenity].label}

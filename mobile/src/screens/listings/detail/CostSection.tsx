@@ -19,9 +19,10 @@ const FREQUENCY_SUFFIXES: Record<ChargeFrequency, string> = {
 };
 
 export function CostSection({ listing }: { listing: Listing }): ReactElement {
-  const { title, description, rent, deposit, extraCharges } = listing;
+  const { title, description, rent, deposit, extraCharges, hiddenReason } = listing;
   const { monthlyExtras, monthlyTotal, moveInTotal } = computeListingCost(listing);
-  const mentionsBrokerage = [title, description].some(containsBrokerageTerms);
+  const isBrokerageFree =
+    hiddenReason !== 'broker' && ![title, description].some(containsBrokerageTerms);
 
   function renderCharges(frequency: ChargeFrequency): ReactElement[] | undefined {
     return extraCharges
@@ -38,9 +39,7 @@ export function CostSection({ listing }: { listing: Listing }): ReactElement {
   return (
     <DetailSection
       title="What you'll pay"
-      badge={
-        !mentionsBrokerage && <Tag tone="success" icon="checkmark-circle" label="No brokerage" />
-      }
+      badge={isBrokerageFree && <Tag tone="success" icon="checkmark-circle" label="No brokerage" />}
     >
       <DetailRow label={monthlyExtras > 0 ? 'Rent' : 'Rent per month'} value={formatRupees(rent)} />
       {renderCharges('monthly')}

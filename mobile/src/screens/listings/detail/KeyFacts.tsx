@@ -19,7 +19,7 @@ export function KeyFacts({ listing }: { listing: Listing }): ReactElement {
   const today = useToday();
   const { width, fontScale } = useWindowDimensions();
   const layoutClass =
-    width / fontScale >= SINGLE_ROW_MIN_WIDTH ? 'grow gap-1' : 'w-1/2 flex-row gap-2 pl-2';
+    width / fontScale >= SINGLE_ROW_MIN_WIDTH ? 'grow gap-1' : 'w-1/2 flex-row gap-1.5 pl-1.5';
   const facts: { icon: IconName; label: string }[] = [
     PROPERTY_TYPE_LABELS[propertyType],
     OCCUPANCY_LABELS[occupancy],
