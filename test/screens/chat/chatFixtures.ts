@@ -36,17 +36,30 @@ export async function seedChat(app, overrides = {}) {
   return { ...participants, conversationId: id };
 }
 
-/** Writes messages 1 µs apart. Their receipts make the trigger skip them, which saves its time. */
-export async function seedMessages(conversationId: string, senderId: string, bodies: string[]) {
+/**
+ * Returns message ids that the trigger skips, because their receipts exist. A burst of triggers
+ * contends for the conversation's lock, which delays every other test on the emulator.
+ */
+export async function seedSkippedMessageIds(conversationId: string, count: number) {
   const conversationRef = admin.firestore.doc(getConversationPath(conversationId));
+  const messageIds = Array.from({ length: count }, () => randomUUID());
+  const batch = admin.firestore.batch();
+  for (const messageId of messageIds)
+    batch.set(getPushReceiptRef(conversationRef, messageId), buildPushReceipt(Date.now()));
+  await batch.commit();
+  return messageIds;
+}
+
+/** Writes messages 1 µs apart, and leaves the conversation unchanged. */
+export async function seedMessages(conversationId: string, senderId: string, bodies: string[]) {
+  const messageIds = await seedSkippedMessageIds(conversationId, bodies.length);
   const { seconds, nanoseconds } = Timestamp.now();
   const batch = admin.firestore.batch();
   bodies.forEach((body, index) => {
-    const clientId = randomUUID();
+    const clientId = messageIds[index];
     const createdAt = new Timestamp(seconds, nanoseconds + index * 1000);
     const messageRef = admin.firestore.collection(getMessagesPath(conversationId)).doc(clientId);
     batch.set(messageRef, { senderId, body, clientId, createdAt });
-    batch.set(getPushReceiptRef(conversationRef, clientId), buildPushReceipt(Date.now()));
   });
   await batch.commit();
 }

@@ -21,6 +21,7 @@ import {
   seedChat,
   seedMessages,
   seedParticipants,
+  seedSkippedMessageIds,
 } from './chatFixtures';
 
 const FAULT_SEED = 3;
@@ -43,8 +44,8 @@ async function startPhone(user, wrapSend = (send) => send()) {
 
   phone = {
     store,
-    queueMessage(conversationId: string, body: string) {
-      const message = { id: randomUUID(), senderId: user.id, body, createdAt: Date.now() };
+    queueMessage(conversationId: string, body: string, id = randomUUID()) {
+      const message = { id, senderId: user.id, body, createdAt: Date.now() };
       store.dispatch(messageQueued({ ...message, conversationId }));
     },
     waitForState: (isExpectedState) =>
@@ -68,6 +69,7 @@ test('200 messages arrive once each and in order despite disconnects, lost ackno
   const { seeker, listing } = await seedParticipants(app);
   const conversationId = getConversationId({ postType: 'listing', postId: listing.id }, seeker.id);
   const bodies = buildBodies('Message', 200);
+  const messageIds = await seedSkippedMessageIds(conversationId, bodies.length);
   const faultArbitrary = fc.oneof(
     { weight: 18, arbitrary: fc.constant('none') },
     { weight: 3, arbitrary: fc.constant('drain') },
@@ -88,7 +90,7 @@ test('200 messages arrive once each and in order despite disconnects, lost ackno
   await startPhone(seeker, dropAcknowledgement);
 
   for (const [index, fault] of faults.entries()) {
-    phone.queueMessage(conversationId, bodies[index]);
+    phone.queueMessage(conversationId, bodies[index], messageIds[index]);
     await phone.waitForState((state) => state.messageQueue.unstoredIds.length === 0);
     if (fault === 'disconnect' || fault === 'offlineRestart') app.setOffline(true);
     if (fault === 'restart' || fault === 'offlineRestart') {
