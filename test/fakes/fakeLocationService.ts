@@ -1,5 +1,9 @@
 import type { LocationService } from '../../mobile/src/services/location/locationService';
 
-export function createFakeLocationService(): LocationService {
-  return {};
+/** By default the user has not been asked, and denies the prompt. */
+export function createFakeLocationService(): jest.Mocked<LocationService> {
+  return {
+    isPermissionDenied: jest.fn(async () => false),
+    requestPosition: jest.fn(async () => ({ failure: 'denied' })),
+  };
 }

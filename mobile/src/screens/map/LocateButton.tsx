@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/ui';
+
+interface LocateButtonProps {
+  isBusy: boolean;
+  onPress: () => void;
+}
+
+export function LocateButton(props: LocateButtonProps): ReactElement {
+  return (
+    <View className="ml-auto shrink rounded-full bg-surface shadow-floating">
+      <Button
+        label="Use my location"
+        icon="locate-outline"
+        variant="text"
+        size="small"
+        {...props}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { StaleContentBanner } from '../../components/states/StaleContentBanner';
+import { Text } from '../../components/ui';
+import { useIsOffline } from '../../hooks/device';
+import type { MapResults } from '../../hooks/mapListings';
+import { formatCount } from '../../text/formats';
+import { useThemeColors } from '../../theme';
+
+function StatusPill({ text, isBusy = false }: { text: string; isBusy?: boolean }): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <View
+      accessible
+      role="status"
+      className="min-h-9 flex-row items-center gap-2 self-center rounded-photo bg-surface px-3.5 py-1.5 shadow-floating"
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
+      <Text variant="caption" className="shrink text-center">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function describeTruncation(listingCount: number): string {
+  return listingCount === 0
+    ? 'No match among the newest places. Zoom in to check older ones.'
+    : `Newest ${formatCount(listingCount, 'place')}. Zoom in for more.`;
+}
+
+/** Says why the pins may not be every match in the viewport. */
+export function MapStatus({ results }: { results: MapResults }): ReactElement | null {
+  const isOffline = useIsOffline();
+  const { listings, error, isFetching, isTruncated } = results;
+
+  if (isOffline || error !== undefined) {
+    const offlineMessage =
+      listings.length > 0 ? 'Showing places loaded earlier' : 'Connect to see places here';
+    return <StaleContentBanner query={results} offlineMessage={offlineMessage} />;
+  }
+  if (isFetching) return <StatusPill text="Finding places" isBusy />;
+  return isTruncated ? <StatusPill text={describeTruncation(listings.length)} /> : null;
+}
