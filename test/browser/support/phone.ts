@@ -2,6 +2,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { seedUser } from '../../../dev/factories/documents';
 import { admin } from '../../support/admin';
+import { createListenerCleanup, isListenHandshake } from '../../support/listenerCleanup';
 import { readSentCode } from '../../support/sentRecords';
 
 const SAFE_AREA_INSETS = { 390: { top: 47, bottom: 34 }, 320: { top: 24, bottom: 0 } };
@@ -70,5 +71,23 @@ export async function createPhone(page: Page) {
 export type Phone = Awaited<ReturnType<typeof createPhone>>;
 
 export const test = baseTest.extend<{ phone: Phone }>({
-  phone: async ({ page }, provideFixture) => provideFixture(await createPhone(page)),
+  async phone({ page }, provideFixture) {
+    const listenerCleanup = createListenerCleanup();
+    await page.route(/TYPE=terminate/, async (route) => {
+      await listenerCleanup.handleRequest(route.request().url(), '');
+      await route.fulfill();
+    });
+    page.on('requestfinished', async (request) => {
+      const [url, body] = [request.url(), request.postData()];
+      if (!body) return;
+      if (!isListenHandshake(url)) return listenerCleanup.handleRequest(url, body);
+      const [reply] = await Promise.allSettled([
+        request.response().then((response) => response.text()),
+      ]);
+      if (reply.status === 'fulfilled') listenerCleanup.handleHandshake(url, body, reply.value);
+    });
+
+    await provideFixture(await createPhone(page));
+    await listenerCleanup.removeAllListeners();
+  },
 });
