@@ -20,6 +20,7 @@ export class RequestError extends Error {
 const REASONS_BY_ERROR_CODE: Record<string, FailureReason> = {
   'permission-denied': 'not_allowed',
   unavailable: 'network',
+  aborted: 'network',
   'deadline-exceeded': 'network',
   'auth/network-request-failed': 'network',
   'functions/unavailable': 'network',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Field, FormTextField, Text } from './ui';
@@ -30,14 +30,13 @@ export function RupeeRangeFields<Values extends FieldValues, Output>({
   minName,
   maxName,
 }: RupeeRangeFieldsProps<Values, Output>): ReactElement {
-  // The order error belongs to the maximum, so a change to the minimum validates that field too.
-  useController({ control, name: minName, rules: { deps: [maxName] } });
   return (
     <Field label={label} hint={hint}>
       <View className="flex-row items-start gap-2">
         <FormTextField
           control={control}
           name={minName}
+          dependentName={maxName}
           label={`Minimum ${noun}`}
           placeholder="Min"
           {...RUPEE_INPUT_PROPS}

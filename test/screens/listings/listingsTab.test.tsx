@@ -183,6 +183,18 @@ describe('filters', () => {
     expect(await screen.findByText('Maximum must be at least the minimum')).toBeOnTheScreen();
   });
 
+  test('lowering the minimum clears the error of the maximum', async () => {
+    await openFilters();
+    await enterText('Minimum rent', '20000');
+    await enterText('Maximum rent', '10000');
+    await pressButton('Apply');
+    await screen.findByRole('alert');
+
+    await enterText('Minimum rent', '5000');
+
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
+  });
+
   test('Reset clears the applied filters', async () => {
     await app.seedListing({ title: 'A room' });
     await openFilters();

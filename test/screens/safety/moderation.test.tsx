@@ -10,7 +10,6 @@ import { connectAs } from '../../support/clients';
 import { openMeRow, pressButton, pressRadio } from '../../support/interactions';
 import { seedReport } from '../../support/seedReport';
 import { setUpTestApp } from '../../support/testApp';
-import '../../support/xmlHttpRequest';
 
 const app = setUpTestApp();
 

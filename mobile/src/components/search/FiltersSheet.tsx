@@ -2,10 +2,10 @@ import { EMPTY_LISTING_FILTERS, listingSearchSchema, type ListingSearch } from '
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { getDefaultRadiusKm, useCurrentSearch, useSearchActions } from '../../hooks/searchCriteria';
-import { Button, Sheet } from '../ui';
+import { Sheet } from '../ui';
+import { FilterActions } from './FilterActions';
 import { FilterFields } from './FilterFields';
 
 interface FiltersSheetProps {
@@ -43,12 +43,7 @@ export function FiltersSheet({ isOpen, onClose }: FiltersSheetProps): ReactEleme
     onClose();
   }
 
-  const footer = (
-    <View className="flex-row gap-2">
-      <Button label="Reset" variant="secondary" onPress={resetFilters} />
-      <Button label="Apply" className="flex-1" onPress={handleSubmit(applyFilters)} />
-    </View>
-  );
+  const footer = <FilterActions onReset={resetFilters} onApply={handleSubmit(applyFilters)} />;
 
   return (
     <Sheet isOpen={isOpen} onClose={cancelChanges} title="Filters" footer={footer} isFullHeight>

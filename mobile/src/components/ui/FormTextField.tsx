@@ -11,11 +11,14 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   control: Control<Values, unknown, Output>;
   /** The path of a string value. */
   name: FieldPath<Values>;
+  /** Another field to validate whenever this one is validated. */
+  dependentName?: FieldPath<Values>;
 }
 
 export function FormTextField<Values extends FieldValues, Output = Values>({
   control,
   name,
+  dependentName,
   error,
   ref,
   ...textFieldProps
@@ -23,7 +26,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
   const {
     field: { ref: registerInput, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentName } });
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
   useImperativeHandle(registerInput, () => inputRef.current, []);

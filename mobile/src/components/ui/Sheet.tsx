@@ -3,6 +3,7 @@ import { useContext, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SheetHostContext, type SheetContent } from './sheetContext';
+import { ToastContext } from './toastContext';
 import { SheetPanel } from './SheetPanel';
 import { useIsScreenFocused } from './useIsScreenFocused';
 
@@ -20,17 +21,19 @@ export function Sheet({ isOpen, ...content }: SheetProps): null {
   if (host === null) throw new Error('Sheet requires a UiProvider');
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const toastController = useContext(ToastContext);
   const sheetId = useId();
   const isVisible = useIsScreenFocused() && isOpen;
 
   useLayoutEffect(() => {
     if (!isVisible) return;
     Keyboard.dismiss();
+    toastController?.hideToast();
     return () => {
       Keyboard.dismiss();
       host.hideSheet(sheetId);
     };
-  }, [host, sheetId, isVisible]);
+  }, [host, toastController, sheetId, isVisible]);
 
   useLayoutEffect(() => {
     if (!isVisible) return;

@@ -18,6 +18,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const controller = useMemo<ToastController>(
     () => ({
       showToast: (options) => setToast({ ...options }),
+      hideToast: () => setToast(null),
       registerFooter: (height) => {
         const footer = { height };
         setFooters((current) => [...current, footer]);

@@ -9,6 +9,7 @@ export interface ToastOptions {
 
 export interface ToastController {
   showToast: (options: ToastOptions) => void;
+  hideToast: () => void;
   /** Keeps toasts above a footer of `height` until the returned function is called. */
   registerFooter: (height: number) => () => void;
 }

@@ -98,7 +98,7 @@ function* syncRegistration(
  * Runs for the life of the app, signed in or not. Accounts on one phone share a token, so this one
  * loop sends removals and registrations in sequence.
  */
-export function* watchPendingTokenRemoval(services: Services): SagaGenerator<void> {
+export function* watchPushRegistration(services: Services): SagaGenerator<void> {
   const triggers = yield* actionChannel(isSyncTrigger, buffers.sliding(1));
   let confirmed: Registration | null = null;
   while (true) {
