@@ -1,23 +1,18 @@
 import {
-  computeSearchAreaIndex,
   DAY_MS,
-  EMPTY_LISTING_FILTERS,
   getCalendarDate,
   getInstant,
   getListingPath,
-  getSavedListingPath,
-  getSavedSearchPath,
   HOUR_MS,
   LISTING_CONFIRMATION_AGE_MS,
-  LOCALITY_RADIUS_KM,
   MINUTE_MS,
   type Conversation,
   type Listing,
-  type ListingSearch,
 } from '@barsati/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { seedConversation, seedMessage, type AdminClients } from '../factories/documents';
+import { seedSavedListings, seedSavedSearch } from '../factories/saved';
 import { buildStableId } from '../factories/values';
 import { TEST_LOGINS } from './users';
 
@@ -54,32 +49,6 @@ export async function writeChat(
     });
   }
   return conversation;
-}
-
-async function writeSavedItems({ firestore }: AdminClients, listings: Listing[]): Promise<void> {
-  const createdAt = Timestamp.fromMillis(Date.now() - 2 * DAY_MS);
-  const search: ListingSearch = {
-    center: { name: 'Koramangala', city: 'Bengaluru', lat: 12.935, lng: 77.624 },
-    radiusKm: LOCALITY_RADIUS_KM,
-    filters: { ...EMPTY_LISTING_FILTERS, propertyTypes: ['room'], maxRent: 16_000 },
-  };
-  const batch = firestore
-    .batch()
-    .set(firestore.doc(getSavedSearchPath(seeker.id, 0)), {
-      ...search,
-      ...computeSearchAreaIndex(search),
-      userId: seeker.id,
-      createdAt,
-      lastViewedAt: createdAt,
-    });
-  for (const { id: listingId } of listings) {
-    batch.set(firestore.doc(getSavedListingPath(seeker.id, listingId)), {
-      userId: seeker.id,
-      listingId,
-      createdAt,
-    });
-  }
-  await batch.commit();
 }
 
 /** Gives the test logins chats, visits, saved items and a listing to confirm. */
@@ -121,7 +90,13 @@ export async function writeActivity(admin: AdminClients, listings: Listing[]): P
     startedAt: currentTime - 3 * HOUR_MS,
     bodies: ['Is dinner served on Sundays?'],
   });
-  await writeSavedItems(admin, [room, flat, otherRoom]);
+  await seedSavedListings(admin, seeker.id, [room.id, flat.id, otherRoom.id]);
+  await seedSavedSearch(admin, {
+    userId: seeker.id,
+    center: { name: 'Koramangala', city: 'Bengaluru', lat: 12.935, lng: 77.624 },
+    filters: { propertyTypes: ['room'], maxRent: 16_000 },
+    lastViewedAt: currentTime - 2 * DAY_MS,
+  });
 
   const publishedAt = Timestamp.fromMillis(currentTime - LISTING_CONFIRMATION_AGE_MS - DAY_MS);
   await admin.firestore

@@ -1,10 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { findUnlabelledControls } from './accessibility';
+
 type Name = string | RegExp;
 
-/** Waits for the control to exist and be enabled, and presses it. */
+/** Presses the control once it is enabled, after checking that every control has a role and a label. */
 export async function pressControl(role: string, name: Name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  expect(findUnlabelledControls()).toEqual([]);
+  fireEvent.press(control);
 }
 
 export const pressButton = (name: Name) => pressControl('button', name);

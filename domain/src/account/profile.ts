@@ -26,7 +26,6 @@ export const profileInputSchema = optionalBudgetSchema.safeExtend({
   lifestyleTags: lifestyleTagsSchema,
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;
-export type ProfileFormValues = z.input<typeof profileInputSchema>;
 
 export const profileSchema = z.object({
   id: z.string(),
