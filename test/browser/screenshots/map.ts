@@ -59,6 +59,9 @@ async function openMap(phone: Phone) {
   await phone.waitForText('Zoom in for more');
 }
 
+const waitForReply = (phone: Phone) =>
+  phone.getText('Finding places').waitFor({ state: 'hidden', timeout: 40_000 });
+
 async function zoomMap({ page }: Phone, wheelDelta: number) {
   await page.mouse.move(4, 300);
   await page.mouse.wheel(0, wheelDelta);
@@ -74,6 +77,7 @@ test('Map pins, cards and request states', async ({ page, context, phone }) => {
 
   await phone.press('Use my location');
   await phone.press(/^₹14,500/);
+  await waitForReply(phone);
   await phone.saveScreenshot('map');
   await phone.press('3 places');
   await phone.saveScreenshot('map-same-point');
@@ -100,7 +104,7 @@ test('Map pins, cards and request states', async ({ page, context, phone }) => {
   await phone.press('Zoom in');
   await phone.waitForText('Finding places');
   await phone.saveScreenshot('map-loading');
-  await phone.waitForText('Try again');
+  await waitForReply(phone);
   await phone.saveScreenshot('map-error');
 });
 

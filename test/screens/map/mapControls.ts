@@ -14,6 +14,10 @@ export async function openMap() {
   fireEvent(await screen.findByLabelText(MAP_LABEL), 'mapReady');
 }
 
+export async function pressPin(name: string | RegExp) {
+  fireEvent.press(await findPin(name), { stopPropagation: () => {} });
+}
+
 export function dragMap({ lat, lng }, span = 0.02) {
   const region = { latitude: lat, longitude: lng, latitudeDelta: span, longitudeDelta: span };
   fireEvent(screen.getByLabelText(MAP_LABEL), 'regionChangeComplete', { nativeEvent: { region } });

@@ -22,7 +22,7 @@ export function clusterListings(
   lngSpan: number,
   mapWidth: number,
 ): ListingCluster[] {
-  // One zoom level whose tile is the world at the current scale: integer levels would be up to twice too coarse.
+  // Supercluster floors a fractional zoom, so `extent` carries the scale and there is one level.
   const index = new Supercluster<Listing, object>({
     maxZoom: 0,
     extent: (360 / lngSpan) * mapWidth,

@@ -27,6 +27,9 @@ export function useListingMarkers(
 
   const isSelected = ({ id }: Listing): boolean => selectedIds.includes(id);
   const clearSelection = (): void => setSelectedIds([]);
+  const selectedListings = listings.filter(isSelected);
+  // Otherwise the card would reopen when a later reply contains its listing again.
+  if (selectedIds.length > 0 && selectedListings.length === 0) clearSelection();
 
   function openCluster(cluster: ListingCluster): void {
     const expansionRegion = computeExpansionRegion(cluster.listings);
@@ -43,7 +46,7 @@ export function useListingMarkers(
       ...buildClusterMarker(cluster, cluster.listings.some(isSelected)),
       onPress: () => openCluster(cluster),
     })),
-    selectedListings: listings.filter(isSelected),
+    selectedListings,
     clearSelection,
   };
 }
