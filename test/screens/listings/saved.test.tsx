@@ -1,10 +1,12 @@
 import { DAY_MS, getSavedListingPath, MAX_SAVED_SEARCHES, PAGE_SIZE } from '@barsati/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { seedUser } from '../../../dev/factories/documents';
 import { seedSavedListings, seedSavedSearch } from '../../../dev/factories/saved';
 import { RequestError } from '../../../mobile/src/api/failure';
+import * as savedListingHooks from '../../../mobile/src/hooks/savedListings';
+import * as listingText from '../../../mobile/src/text/listingText';
 import { admin } from '../../support/admin';
 import { connectAs } from '../../support/clients';
 import { openMeRow, pressButton, pressLink } from '../../support/interactions';
@@ -34,6 +36,30 @@ describe('saved listings', () => {
     await openMeRow('Saved');
     expect(await screen.findByText(listing.title)).toBeOnTheScreen();
     await waitFor(async () => expect(await isSavedOnServer(user, listing)).toBe(true));
+  });
+
+  test('saving one listing renders at most one card', async () => {
+    // Each render of a card describes its listing, and each render of its heart reads the save.
+    const describeListing = jest.spyOn(listingText, 'describeListing');
+    const useIsListingSaved = jest.spyOn(savedListingHooks, 'useIsListingSaved');
+    await app.seedListing({ publishedAt: Date.now() - DAY_MS });
+    const newestListing = await app.seedListing();
+    const user = await app.launchAsNewUser();
+    await waitFor(() => expect(screen.getAllByLabelText('Save listing')).toHaveLength(2));
+    describeListing.mockClear();
+    useIsListingSaved.mockClear();
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Save listing' })[0]);
+    await waitFor(async () => expect(await isSavedOnServer(user, newestListing)).toBe(true));
+    await app.waitForStoredText(user, 'savedListingIds', newestListing.id);
+
+    const renderedIds = new Set([
+      ...describeListing.mock.calls.map(([listing]) => listing.id),
+      ...useIsListingSaved.mock.calls.map(([listingId]) => listingId),
+    ]);
+    expect([...renderedIds]).toEqual([newestListing.id]);
+    describeListing.mockRestore();
+    useIsListingSaved.mockRestore();
   });
 
   test('a save shows before the reply, and is rolled back with a message when it fails', async () => {
