@@ -78,7 +78,7 @@ export function MapScreen(): ReactElement {
       >
         <View pointerEvents="box-none" className="flex-row items-end gap-2 px-4">
           {selectedListings.length > 1 && (
-            <Tag tone="scrim" label={`${selectedListings.length} places here`} />
+            <Tag tone="primary" label={`${selectedListings.length} places here`} />
           )}
           <LocateButton isBusy={isLocating} onPress={centerOnUser} />
         </View>

@@ -14,7 +14,7 @@ function StatusPill({ text, isBusy = false }: { text: string; isBusy?: boolean }
     <View
       accessible
       role="status"
-      className="min-h-9 flex-row items-center gap-2 self-center rounded-photo bg-surface px-3.5 py-1.5 shadow-floating"
+      className="min-h-9 flex-row items-center gap-2 self-center rounded-photo border border-border bg-surface px-3.5 py-1.5 shadow-floating"
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
       <Text variant="caption" className="shrink text-center">

@@ -58,7 +58,7 @@ export function NoPinsCard({ region, filters, onMoveMap }: NoPinsCardProps): Rea
 
   const { title, message, action } = getAdvice();
   return (
-    <View className="mx-4 my-3 gap-3 rounded-card bg-surface p-4 shadow-floating">
+    <View className="mx-4 my-3 gap-3 rounded-card border border-border bg-surface p-4 shadow-floating">
       <View accessible role="status" className="flex-row items-center gap-3">
         <IconTile icon="search-outline" />
         <View className="flex-1">

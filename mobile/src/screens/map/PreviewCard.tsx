@@ -25,7 +25,7 @@ export function PreviewCard({ listing, center }: PreviewCardProps): ReactElement
   const { id, title, photos, preferredGender } = listing;
 
   return (
-    <View className="grow rounded-card bg-surface shadow-floating">
+    <View className="grow rounded-card border border-border bg-surface shadow-floating">
       <PressableArea
         role="link"
         label={describeListing(listing, center)}

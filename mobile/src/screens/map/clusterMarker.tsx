@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/ui';
 import type { MapMarker } from '../../services/views/nativeViews';
+import { useThemeName } from '../../theme';
 import type { ListingCluster } from './clusters';
 
 /** Larger pins would overlap, because the cluster radius is fixed. */
@@ -11,7 +12,8 @@ const MAX_FONT_SCALE = 1.2;
 
 function RentPin({ rent, isSelected }: { rent: number; isSelected: boolean }): ReactElement {
   // Android omits shadows from a marker's bitmap, so the border is what outlines the pin there.
-  const colorClass = isSelected ? 'border-primary bg-primary' : 'border-border bg-surface';
+  const borderClass = useThemeName() === 'dark' ? 'border-outline' : 'border-border';
+  const colorClass = isSelected ? 'border-primary bg-primary' : `${borderClass} bg-surface`;
   return (
     <View className={`rounded-full border px-2.5 py-1 shadow-floating ${colorClass}`}>
       <Text
