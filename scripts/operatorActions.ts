@@ -1,7 +1,7 @@
 import { getPostPath, getProfilePath, type PostReference } from '@barsati/domain';
 import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { parseActiveProfile } from '../functions/src/core/profiles';
+import { getActiveProfile } from '../functions/src/core/profiles';
 import { getUserPosts, unhidePost } from '../functions/src/moderation/postVisibility';
 import { LISTINGS, REQUIREMENTS } from '../functions/src/posts/postCollections';
 
@@ -52,8 +52,7 @@ export async function restorePost(
     const post = await transaction.get(postRef);
     if (!post.exists) throw new Error(`${postRef.path} does not exist`);
     if (post.get('status') !== 'hidden') throw new Error(`${postRef.path} is not hidden`);
-    const ownerRef = firestore.doc(getProfilePath(String(post.get(ownerField))));
-    parseActiveProfile(await transaction.get(ownerRef));
+    await getActiveProfile(firestore, String(post.get(ownerField)), transaction);
     unhidePost(transaction, postRef);
   });
 }

@@ -7,7 +7,7 @@ import { liftSuspension, restorePost, setModeratorRole } from './operatorActions
 
 type AdminClients = Pick<ServerContext, 'auth' | 'firestore'>;
 
-const USAGE = `Usage: npx tsx scripts/operator.ts --project <project id> <command> <target>
+const USAGE = `Usage: npm run operator -- --project <project id> <command> <target>
 
 Commands:
   grant-moderator <user>

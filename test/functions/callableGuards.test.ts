@@ -1,13 +1,13 @@
-import { callableInputSchemas, getProfilePath, refusalSchema } from '@barsati/domain';
+import { callableInputSchemas, getProfilePath } from '@barsati/domain';
 import fc from 'fast-check';
 import { Timestamp } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
 
 import { seedUser } from '../../dev/factories/documents';
 import { readAllDocuments } from '../support/readDocuments';
 import { setUpTestServer } from '../support/testServer';
-import { seedPopulatedAccount } from './account/accountFixtures';
-import { buildCallablePayloads } from './callablePayloads';
+import { buildCallablePayloads } from './support/callablePayloads';
+import { seedPopulatedAccount } from './support/populatedAccount';
+import { getCallOutcome } from './support/refusals';
 
 const CALLABLE_NAMES = Object.keys(callableInputSchemas);
 const PUBLIC_NAMES = ['requestCode', 'verifyCode', 'removePushToken'];
@@ -18,16 +18,7 @@ const PROPERTY_SEED = 20270108;
 const server = setUpTestServer();
 let account, payloads;
 
-/** `accepted`, the refusal's reason, or `internal`, which is how a client sees any other error. */
-async function getOutcome(user, name, payload) {
-  try {
-    await server.callAs(user, name, payload);
-    return 'accepted';
-  } catch (error) {
-    if (!(error instanceof HttpsError) || error.code === 'internal') return `internal: ${error}`;
-    return refusalSchema.parse(error.details).reason;
-  }
-}
+const getOutcome = (user, name, payload) => getCallOutcome(server.callAs(user, name, payload));
 
 /** Calls the callables in the keys of `expected`, and checks that no document changes. */
 async function expectOutcomes(user, expected, getPayload = (name) => payloads[name]) {

@@ -43,6 +43,13 @@ test('deploys every function to the region that the app calls', () => {
   expect(new Set(regions)).toEqual(new Set([FUNCTIONS_REGION]));
 });
 
+test('gives every function an instance limit and more than the default memory', () => {
+  for (const { __endpoint } of Object.values(functions)) {
+    expect(__endpoint.maxInstances).toEqual(expect.any(Number));
+    expect(__endpoint.availableMemoryMb).toBeGreaterThan(256);
+  }
+});
+
 test('binds each secret to exactly the functions that use it', () => {
   const functionsBySecret = {};
   for (const name of Object.keys(functions).sort()) {

@@ -3,9 +3,9 @@ import { inspect } from 'node:util';
 
 import { handleMessageCreated } from '../../functions/src/chat/handleMessageCreated';
 import { setUpTestServer } from '../support/testServer';
-import { PERSONAL_TEXT, seedPopulatedAccount } from './account/accountFixtures';
-import { requestSentCode } from './auth/signIn';
-import { buildCallablePayloads } from './callablePayloads';
+import { buildCallablePayloads } from './support/callablePayloads';
+import { PERSONAL_TEXT, seedPopulatedAccount } from './support/populatedAccount';
+import { requestSentCode } from './support/signIn';
 
 jest.mock('firebase-functions/logger');
 
@@ -42,13 +42,14 @@ test('logs and thrown errors hold no code, token, contact or message text', asyn
   const loggedText = inspect([logCalls, thrownErrors], { depth: null, maxArrayLength: null });
   const sensitiveValues = [
     contact,
-    code,
     customToken,
     'other-push-token',
-    ...server.emailSender.sendCode.mock.lastCall,
     ...Object.values(PERSONAL_TEXT),
   ];
   expect(loggedText).toContain('Code delivery failed');
   expect(loggedText).toContain('Push delivery failed');
   expect(sensitiveValues.filter((value) => loggedText.includes(value))).toEqual([]);
+  // The word boundaries exclude the same six digits inside a UUID.
+  const [, emailCode] = server.emailSender.sendCode.mock.lastCall;
+  expect(loggedText).not.toMatch(new RegExp(`\\b(${code}|${emailCode})\\b`));
 });

@@ -1,13 +1,14 @@
 import {
   FieldValue,
   type DocumentReference,
+  type DocumentSnapshot,
   type Firestore,
   type Transaction,
 } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 /** The document also holds `deletedAt`, and exists from the deletion until the purge. */
-export const deletionSchema = z.object({
+const deletionSchema = z.object({
   /** Null when the Auth user was removed outside the app. */
   contactHash: z.string().nullable(),
   /** The newest account that was created with the same contact. */
@@ -19,6 +20,10 @@ export type Deletion = z.infer<typeof deletionSchema>;
 
 export function getDeletionRef(firestore: Firestore, userId: string): DocumentReference {
   return firestore.collection('deletions').doc(userId);
+}
+
+export function parseDeletion(snapshot: DocumentSnapshot): Deletion | null {
+  return snapshot.exists ? deletionSchema.parse(snapshot.data()) : null;
 }
 
 /** Holds a suspension while its contact has no account. The next sign-in moves it to the profile. */

@@ -28,7 +28,7 @@ async function purgeListings(firestore: Firestore, userId: string): Promise<void
       batch
         .delete(ref)
         .delete(firestore.doc(getListingLocationPath(id)))
-        .set(getTombstoneRef(firestore, id), { ownerId: userId });
+        .set(getTombstoneRef(firestore, id), { ownerId: null });
     }
     await batch.commit();
   }

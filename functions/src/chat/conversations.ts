@@ -1,16 +1,14 @@
 import {
   conversationSchema,
-  getBlockPath,
-  getProfilePath,
   parseDocument,
   type Conversation,
   type Profile,
 } from '@barsati/domain';
 import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { parseActiveProfile } from '../core/profiles';
+import { hasBlockBetween } from '../core/blocks';
+import { findActiveProfile, getActiveProfile } from '../core/profiles';
 import { RefusalError } from '../core/refusal';
-import { findActiveProfile } from '../notifications/activeProfile';
 
 /** An outsider gets the refusal of a missing conversation, because its id can be derived. */
 export function parseOwnConversation(snapshot: DocumentSnapshot, userId: string): Conversation {
@@ -34,16 +32,12 @@ export async function authorizeSender(
   senderId: string,
   recipientId: string,
 ): Promise<Profile> {
-  const [senderSnapshot, recipientSnapshot, blocks] = await Promise.all([
-    transaction.get(firestore.doc(getProfilePath(senderId))),
-    transaction.get(firestore.doc(getProfilePath(recipientId))),
-    transaction.getAll(
-      firestore.doc(getBlockPath(senderId, recipientId)),
-      firestore.doc(getBlockPath(recipientId, senderId)),
-    ),
+  const sender = await getActiveProfile(firestore, senderId, transaction);
+  const [recipient, isBlocked] = await Promise.all([
+    findActiveProfile(firestore, recipientId, transaction),
+    hasBlockBetween(firestore, senderId, recipientId, transaction),
   ]);
-  const sender = parseActiveProfile(senderSnapshot);
-  if (findActiveProfile(recipientSnapshot) === null || blocks.some((block) => block.exists)) {
+  if (recipient === null || isBlocked) {
     throw new RefusalError(
       'recipient_unavailable',
       `User ${senderId} cannot contact user ${recipientId}`,

@@ -4,7 +4,6 @@ import {
   getMessagesPath,
   getOtherParticipantId,
   getParticipantSuffix,
-  getProfilePath,
   messageSchema,
   parseDocument,
   type Conversation,
@@ -14,7 +13,7 @@ import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
 import { hasBlockBetween } from '../core/blocks';
 import type { ServerContext } from '../core/context';
-import { findActiveProfile } from '../notifications/activeProfile';
+import { findActiveProfile } from '../core/profiles';
 import { buildPushReceipt, getPushReceiptRef } from '../notifications/pushReceipts';
 import { sendPush } from '../notifications/sendPush';
 import { compareTimestamps, getTimestamp } from './timestamps';
@@ -95,13 +94,12 @@ async function notifyRecipient(
 ): Promise<void> {
   const { firestore } = context;
   const recipientId = getOtherParticipantId(conversation, message.senderId);
-  const [senderSnapshot, isBlocked, isResponseMessage] = await Promise.all([
-    firestore.doc(getProfilePath(message.senderId)).get(),
+  const [sender, isBlocked, isResponseMessage] = await Promise.all([
+    findActiveProfile(firestore, message.senderId),
     hasBlockBetween(firestore, message.senderId, recipientId),
     isResponse(firestore, conversation, message),
   ]);
   // A block, suspension or deletion can come between the message and its event.
-  const sender = findActiveProfile(senderSnapshot);
   if (sender === null || isBlocked) return;
 
   await sendPush(context, recipientId, {

@@ -12,7 +12,7 @@ import type { ServerContext } from '../core/context';
 import { consumeDailyQuota } from '../core/dailyLimits';
 import { RefusalError } from '../core/refusal';
 import { authorizeSender } from './conversations';
-import { parseVisiblePost } from './posts';
+import { parseVisiblePost } from './visiblePost';
 
 export async function startConversation(
   context: ServerContext,

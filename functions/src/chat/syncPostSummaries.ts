@@ -10,7 +10,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { ServerContext } from '../core/context';
 import { readPages } from '../core/pagination';
-import { parseVisiblePost, type VisiblePost } from './posts';
+import { parseVisiblePost, type VisiblePost } from './visiblePost';
 
 function updateSummary(
   transaction: Transaction,
@@ -19,7 +19,7 @@ function updateSummary(
 ): void {
   if (!snapshot.exists) return;
   const { post: summary, participantB } = parseDocument(conversationSchema, snapshot);
-  // Phones choose post ids, so another user can publish under the id of a deleted post.
+  // Phones choose post ids, so another user can publish under the id of a purged requirement.
   if (post?.posterId === participantB) {
     if (isDeepStrictEqual(summary, post.summary)) return;
     transaction.update(snapshot.ref, { post: post.summary });

@@ -1,12 +1,13 @@
 import { getBlockPath } from '@barsati/domain';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 export async function hasBlockBetween(
   firestore: Firestore,
   firstUserId: string,
   secondUserId: string,
+  transaction?: Transaction,
 ): Promise<boolean> {
-  const blocks = await firestore.getAll(
+  const blocks = await (transaction ?? firestore).getAll(
     firestore.doc(getBlockPath(firstUserId, secondUserId)),
     firestore.doc(getBlockPath(secondUserId, firstUserId)),
   );

@@ -1,7 +1,5 @@
 import {
   callableInputSchemas,
-  FUNCTIONS_REGION,
-  getProfilePath,
   type CallableInput,
   type CallableName,
   type CallableResult,
@@ -9,7 +7,8 @@ import {
 import { onCall, type CallableFunction, type CallableRequest } from 'firebase-functions/https';
 
 import type { ServerContext } from './context';
-import { parseActiveProfile } from './profiles';
+import { FUNCTION_OPTIONS } from './functionOptions';
+import { getActiveProfile } from './profiles';
 import { RefusalError } from './refusal';
 
 type Callable<Name extends CallableName> = CallableFunction<unknown, Promise<CallableResult<Name>>>;
@@ -39,7 +38,7 @@ export function definePublicCallable<Name extends CallableName>(
   ) => Promise<CallableResult<Name>>,
   secrets: string[] = [],
 ): Callable<Name> {
-  return onCall({ region: FUNCTIONS_REGION, secrets }, async (request: CallableRequest<unknown>) =>
+  return onCall({ ...FUNCTION_OPTIONS, secrets }, async (request: CallableRequest<unknown>) =>
     handler(parseInput(name, request.data), request),
   );
 }
@@ -55,13 +54,10 @@ export function defineCallable<Name extends CallableName>(
   ) => Promise<CallableResult<Name>>,
   secrets: string[] = [],
 ): Callable<Name> {
-  return onCall(
-    { region: FUNCTIONS_REGION, secrets },
-    async (request: CallableRequest<unknown>) => {
-      const userId = getCallerId(request);
-      const input = parseInput(name, request.data);
-      const profile = parseActiveProfile(await context.firestore.doc(getProfilePath(userId)).get());
-      return handler(context, profile.id, input);
-    },
-  );
+  return onCall({ ...FUNCTION_OPTIONS, secrets }, async (request: CallableRequest<unknown>) => {
+    const userId = getCallerId(request);
+    const input = parseInput(name, request.data);
+    await getActiveProfile(context.firestore, userId);
+    return handler(context, userId, input);
+  });
 }

@@ -1,4 +1,4 @@
-import { FUNCTIONS_REGION, type Refusal } from '@barsati/domain';
+import type { Refusal } from '@barsati/domain';
 import {
   HttpsError,
   onRequest,
@@ -8,6 +8,7 @@ import {
 } from 'firebase-functions/https';
 
 import type { ServerContext } from './context';
+import { FUNCTION_OPTIONS } from './functionOptions';
 
 export interface HttpResponse {
   status: number;
@@ -22,7 +23,7 @@ export function defineHttpFunction(
   handler: (context: ServerContext, request: Request) => Promise<HttpResponse>,
   options: HttpsOptions = {},
 ): HttpsFunction {
-  return onRequest({ region: FUNCTIONS_REGION, ...options }, async (request, response) => {
+  return onRequest({ ...FUNCTION_OPTIONS, ...options }, async (request, response) => {
     response.set('X-Content-Type-Options', 'nosniff');
     if (!allowedMethods.includes(request.method)) {
       const refusal: Refusal = { reason: 'invalid_input' };

@@ -1,24 +1,43 @@
 import { getProfilePath, parseDocument, profileSchema, type Profile } from '@barsati/domain';
-import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { RefusalError } from './refusal';
 
-export async function findProfile(firestore: Firestore, userId: string): Promise<Profile | null> {
-  const snapshot = await firestore.doc(getProfilePath(userId)).get();
+export async function findProfile(
+  firestore: Firestore,
+  userId: string,
+  transaction?: Transaction,
+): Promise<Profile | null> {
+  const profileRef = firestore.doc(getProfilePath(userId));
+  const snapshot = await (transaction ? transaction.get(profileRef) : profileRef.get());
   return snapshot.exists ? parseDocument(profileSchema, snapshot) : null;
 }
 
+/** Null for a missing, suspended or deleted account. */
+export async function findActiveProfile(
+  firestore: Firestore,
+  userId: string,
+  transaction?: Transaction,
+): Promise<Profile | null> {
+  const profile = await findProfile(firestore, userId, transaction);
+  return profile?.suspendedAt === null && profile.deletedAt === null ? profile : null;
+}
+
 /**
- * Refuses a suspended or deleted account, whose ID token stays valid for up to an hour. With a
- * snapshot read in a transaction, it also guards against a concurrent suspension or deletion.
+ * Refuses a suspended or deleted account, whose ID token stays valid for up to an hour. With
+ * `transaction`, it also guards against a concurrent suspension or deletion.
  */
-export function parseActiveProfile(snapshot: DocumentSnapshot): Profile {
-  const profile = snapshot.exists ? parseDocument(profileSchema, snapshot) : null;
+export async function getActiveProfile(
+  firestore: Firestore,
+  userId: string,
+  transaction?: Transaction,
+): Promise<Profile> {
+  const profile = await findProfile(firestore, userId, transaction);
   if (profile === null || profile.deletedAt !== null) {
-    throw new RefusalError('account_deleted', `Account ${snapshot.id} is deleted`);
+    throw new RefusalError('account_deleted', `Account ${userId} is deleted`);
   }
   if (profile.suspendedAt !== null) {
-    throw new RefusalError('account_suspended', `Account ${snapshot.id} is suspended`);
+    throw new RefusalError('account_suspended', `Account ${userId} is suspended`);
   }
   return profile;
 }

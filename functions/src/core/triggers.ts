@@ -1,17 +1,18 @@
-import { FUNCTIONS_REGION, TIME_ZONE } from '@barsati/domain';
+import { TIME_ZONE } from '@barsati/domain';
 import type { DocumentOptions } from 'firebase-functions/firestore';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
 import type { ServerContext } from './context';
+import { FUNCTION_OPTIONS } from './functionOptions';
 
 const JOB_TIMEOUT_SECONDS = 540;
 
-/** A trigger with these options is retried, so its handler can run twice or out of order. */
+/** A trigger with these options is retried for a day, so it can run twice or out of order. */
 export function buildTriggerOptions<Document extends string>(
   document: Document,
   secrets: string[] = [],
 ): DocumentOptions<Document> {
-  return { document, region: FUNCTIONS_REGION, retry: true, secrets };
+  return { document, ...FUNCTION_OPTIONS, retry: true, secrets };
 }
 
 /** `schedule` is in Asia/Kolkata. A job pages through its work, and its next run resumes it. */
@@ -25,7 +26,7 @@ export function defineScheduledJob(
     {
       schedule,
       timeZone: TIME_ZONE,
-      region: FUNCTIONS_REGION,
+      ...FUNCTION_OPTIONS,
       timeoutSeconds: JOB_TIMEOUT_SECONDS,
       secrets,
     },

@@ -28,7 +28,9 @@ export async function deleteListing(
     writePhotoClaims(context, transaction, claims);
     transaction.delete(firestore.doc(getListingLocationPath(listingId)));
     transaction.delete(listingRef);
-    transaction.set(getTombstoneRef(firestore, listingId), { ownerId: userId });
+    // Publishing under the id of a hidden listing would restore it to its links, saves and chats.
+    const ownerId = listing.status === 'hidden' ? null : userId;
+    transaction.set(getTombstoneRef(firestore, listingId), { ownerId });
     return listing.photos;
   });
 

@@ -5,10 +5,12 @@ import {
   reportSchema,
   type Listing,
 } from '@barsati/domain';
-import { FieldValue } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { openReport, queryTargetReports } from './reports';
+
+/** Edits are unlimited, and a report at Firestore's 1 MiB limit could no longer be resolved. */
+export const MAX_FLAG_PHRASES = 50;
 
 /**
  * Reports the brokerage phrases of `listing` that no earlier flag contains, and leaves the listing
@@ -33,8 +35,10 @@ export async function flagBrokerage(context: ServerContext, listing: Listing): P
 
     const openFlag = flags.find((flag) => flag.get('status') === 'open');
     if (openFlag !== undefined) {
+      const { matchedPhrases } = parseDocument(reportSchema, openFlag).evidence;
+      if (matchedPhrases.length >= MAX_FLAG_PHRASES) return;
       transaction.update(openFlag.ref, {
-        'evidence.matchedPhrases': FieldValue.arrayUnion(...newPhrases),
+        'evidence.matchedPhrases': [...matchedPhrases, ...newPhrases],
       });
       return;
     }

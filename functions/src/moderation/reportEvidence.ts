@@ -1,5 +1,4 @@
 import {
-  conversationSchema,
   getConversationPath,
   getMessagesPath,
   getOtherParticipantId,
@@ -18,6 +17,7 @@ import {
 } from '@barsati/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { parseOwnConversation } from '../chat/conversations';
 import { findProfile } from '../core/profiles';
 import { RefusalError } from '../core/refusal';
 
@@ -34,10 +34,7 @@ async function getReportedConversation(
   { targetType, targetId }: ReportTarget,
 ): Promise<Conversation> {
   const snapshot = await firestore.doc(getConversationPath(conversationId)).get();
-  const conversation = snapshot.exists ? parseDocument(conversationSchema, snapshot) : null;
-  if (!conversation?.participantIds.includes(reporterId)) {
-    throw new RefusalError('conversation_not_found', `${reporterId} is not in ${conversationId}`);
-  }
+  const conversation = parseOwnConversation(snapshot, reporterId);
   const isInConversation =
     targetType === 'user'
       ? targetId === getOtherParticipantId(conversation, reporterId)

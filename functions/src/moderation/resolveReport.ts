@@ -13,13 +13,12 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
-import { cancelUserVisits } from '../chat/cancelVisits';
 import type { ServerContext } from '../core/context';
 import { findProfile } from '../core/profiles';
 import { RefusalError } from '../core/refusal';
 import { hidePost } from './postVisibility';
 import { getReportRef, queryOpenUserReports, queryTargetReports } from './reports';
-import { suspendUser } from './suspendUser';
+import { cancelSuspendedUserVisits, suspendUser } from './suspendUser';
 
 async function getResolvableReport(
   firestore: Firestore,
@@ -83,14 +82,13 @@ export async function resolveReport(
     throw new RefusalError('not_allowed', `User ${userId} is not a moderator`);
   }
 
-  const affectedUserId = await firestore.runTransaction(async (transaction) => {
+  const { targetUserId } = await firestore.runTransaction(async (transaction) => {
     const report = await getResolvableReport(firestore, transaction, userId, input);
-    if (report.status !== 'open') return report.targetUserId;
+    if (report.status !== 'open') return report;
 
     const reportRefs = await getAffectedReportRefs(firestore, transaction, report, action);
-    let accountId = report.targetUserId;
     if (action === 'hide_post') await hideReportedPost(firestore, transaction, report);
-    if (action === 'suspend_user') accountId = await suspendUser(context, transaction, accountId);
+    if (action === 'suspend_user') await suspendUser(context, transaction, report.targetUserId);
     for (const reportRef of reportRefs) {
       transaction.update(reportRef, {
         status: action === 'dismiss' ? 'dismissed' : 'actioned',
@@ -99,11 +97,9 @@ export async function resolveReport(
         resolvedAt: Timestamp.fromMillis(context.getCurrentTime()),
       });
     }
-    return accountId;
+    return report;
   });
 
-  if (action !== 'suspend_user') return;
-  // A repeated call completes this step, unless the suspension has been lifted since.
-  const affectedProfile = await findProfile(firestore, affectedUserId);
-  if (affectedProfile?.suspendedAt) await cancelUserVisits(context, affectedUserId);
+  // Also runs for a resolved report, so that a repeated call completes an interrupted one.
+  if (action === 'suspend_user') await cancelSuspendedUserVisits(context, targetUserId);
 }

@@ -1,13 +1,8 @@
-import {
-  getProfilePath,
-  getSettingsPath,
-  type CallableInput,
-  type PushToken,
-} from '@barsati/domain';
+import { getSettingsPath, type CallableInput, type PushToken } from '@barsati/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
-import { parseActiveProfile } from '../core/profiles';
+import { getActiveProfile } from '../core/profiles';
 
 /** Reads and then writes, so it goes after the transaction's other reads. */
 async function clearPushToken(
@@ -28,7 +23,7 @@ export async function setPushToken(
   { token }: CallableInput<'setPushToken'>,
 ): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
-    parseActiveProfile(await transaction.get(firestore.doc(getProfilePath(userId))));
+    await getActiveProfile(firestore, userId, transaction);
     await clearPushToken(firestore, transaction, token);
     transaction.set(firestore.doc(getSettingsPath(userId)), { pushToken: token }, { merge: true });
   });

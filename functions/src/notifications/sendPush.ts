@@ -1,5 +1,4 @@
 import {
-  getProfilePath,
   getSettingsPath,
   OPEN_THREAD_LEASE_MS,
   parseDocument,
@@ -12,7 +11,7 @@ import {
 import * as logger from 'firebase-functions/logger';
 
 import type { ServerContext } from '../core/context';
-import { findActiveProfile } from './activeProfile';
+import { findActiveProfile } from '../core/profiles';
 import { removePushToken } from './pushTokens';
 
 export interface Push {
@@ -43,11 +42,11 @@ export async function findRecipientToken(
   userId: string,
   push: Push,
 ): Promise<PushToken | null> {
-  const [profileSnapshot, settingsSnapshot] = await Promise.all([
-    firestore.doc(getProfilePath(userId)).get(),
+  const [profile, settingsSnapshot] = await Promise.all([
+    findActiveProfile(firestore, userId),
     firestore.doc(getSettingsPath(userId)).get(),
   ]);
-  if (findActiveProfile(profileSnapshot) === null) return null;
+  if (profile === null) return null;
   const settings = parseDocument(settingsSchema, settingsSnapshot);
   return isSuppressed(push, settings, getCurrentTime()) ? null : settings.pushToken;
 }

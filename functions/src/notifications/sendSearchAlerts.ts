@@ -2,10 +2,8 @@ import {
   computeGeohash3,
   getListingPath,
   getSavedSearchPath,
-  listingSchema,
   matchesListingSearch,
   MAX_SAVED_SEARCHES,
-  parseDocument,
   savedSearchSchema,
   SEARCH_ALERT_INTERVAL_MS,
   summarizeListing,
@@ -23,6 +21,7 @@ import * as logger from 'firebase-functions/logger';
 import { hasBlockBetween } from '../core/blocks';
 import type { ServerContext } from '../core/context';
 import { readPages } from '../core/pagination';
+import { findActiveListing } from '../listings/findActiveListing';
 import { buildPushReceipt, getPushReceiptRef } from './pushReceipts';
 import { findRecipientToken, sendPush, type Push } from './sendPush';
 
@@ -104,9 +103,8 @@ async function alertUser(context: ServerContext, userId: string, listing: Listin
 
 export async function sendSearchAlerts(context: ServerContext, listingId: string): Promise<void> {
   // The listing can be filled, hidden or deleted by the time that its event arrives.
-  const snapshot = await context.firestore.doc(getListingPath(listingId)).get();
-  if (snapshot.get('status') !== 'active') return;
-  const listing = parseDocument(listingSchema, snapshot);
+  const listing = await findActiveListing(context.firestore, listingId);
+  if (listing === null) return;
 
   for await (const page of readPages(buildAreaQuery(context.firestore, listing))) {
     const dueSearches = selectDueSearches(page, listing, context.getCurrentTime());

@@ -1,4 +1,5 @@
 import { DAY_MS, PHOTO_SIZES, photoKeySchema, PURGE_DELAY_DAYS, SECOND_MS } from '@barsati/domain';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { Request } from 'firebase-functions/https';
 import { z } from 'zod';
 
@@ -18,6 +19,11 @@ const photoRequestSchema = z.object({
   size: z.enum(PHOTO_SIZES).default('full'),
 });
 
+async function findCoverKey(firestore: Firestore, alias: string): Promise<string | undefined> {
+  const listing = await findActiveListing(firestore, alias.slice(COVER_ALIAS_PREFIX.length));
+  return listing?.photos[0];
+}
+
 /** `GET /{photoKey}?size=`. It needs no sign-in, because link previews load the cover photo. */
 export async function getPhoto(
   { firestore, mediaStore }: ServerContext,
@@ -29,10 +35,7 @@ export async function getPhoto(
   }
 
   const isAlias = data.photoKey.startsWith(COVER_ALIAS_PREFIX);
-  const photoKey = isAlias
-    ? (await findActiveListing(firestore, data.photoKey.slice(COVER_ALIAS_PREFIX.length)))
-        ?.photos[0]
-    : data.photoKey;
+  const photoKey = isAlias ? await findCoverKey(firestore, data.photoKey) : data.photoKey;
   const image = photoKey === undefined ? null : await mediaStore.download(photoKey, data.size);
   if (image === null) return { status: 404, headers: { 'Cache-Control': 'no-store' } };
   return {

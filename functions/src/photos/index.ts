@@ -9,12 +9,13 @@ import { uploadPhoto } from './uploadPhoto';
 
 export function createPhotoFunctions(context: ServerContext): FunctionExports {
   return {
-    // The default of 80 concurrent requests in 256 MiB cannot hold decoded photos.
+    // Each request holds three decoded copies of its photo.
     uploadPhoto: defineHttpFunction(context, ['PUT'], uploadPhoto, {
       memory: '1GiB',
       concurrency: 8,
     }),
-    getPhoto: defineHttpFunction(context, ['GET', 'HEAD'], getPhoto),
+    // Each request holds several copies of up to MAX_PHOTO_BYTES.
+    getPhoto: defineHttpFunction(context, ['GET', 'HEAD'], getPhoto, { memory: '1GiB' }),
     setProfilePhoto: defineCallable(context, 'setProfilePhoto', setProfilePhoto),
     removeUnusedUploads: defineScheduledJob(context, 'every 60 minutes', removeUnusedUploads),
   };

@@ -1,7 +1,7 @@
 import { getProfilePath, type CallableInput } from '@barsati/domain';
 
 import type { ServerContext } from '../core/context';
-import { parseActiveProfile } from '../core/profiles';
+import { getActiveProfile } from '../core/profiles';
 import { preparePhotoClaims, writePhotoClaims } from './photoClaims';
 
 export async function setProfilePhoto(
@@ -12,7 +12,7 @@ export async function setProfilePhoto(
   const profileRef = context.firestore.doc(getProfilePath(userId));
 
   await context.firestore.runTransaction(async (transaction) => {
-    const profile = parseActiveProfile(await transaction.get(profileRef));
+    const profile = await getActiveProfile(context.firestore, userId, transaction);
     const claims = await preparePhotoClaims(context, transaction, {
       userId,
       documentPath: profileRef.path,

@@ -1,9 +1,9 @@
-import { getProfilePath, photoKeySchema } from '@barsati/domain';
+import { photoKeySchema } from '@barsati/domain';
 import type { Auth } from 'firebase-admin/auth';
 import type { Request } from 'firebase-functions/https';
 
 import type { ServerContext } from '../core/context';
-import { parseActiveProfile } from '../core/profiles';
+import { getActiveProfile } from '../core/profiles';
 import { RefusalError } from '../core/refusal';
 import type { HttpResponse } from '../core/httpFunctions';
 import { storePhoto } from './storePhoto';
@@ -28,9 +28,9 @@ export async function uploadPhoto(context: ServerContext, request: Request): Pro
   if (!isPhotoOwner(userId, photoKey)) {
     throw new RefusalError('not_allowed', `User ${userId} does not own ${photoKey}`);
   }
-  const profile = parseActiveProfile(await context.firestore.doc(getProfilePath(userId)).get());
+  await getActiveProfile(context.firestore, userId);
 
   // rawBody is undefined for a request with no body.
-  await storePhoto(context, profile.id, photoKey, request.rawBody ?? Buffer.alloc(0));
+  await storePhoto(context, userId, photoKey, request.rawBody ?? Buffer.alloc(0));
   return { status: 204 };
 }

@@ -1,5 +1,4 @@
 import {
-  getProfilePath,
   isAllowedDate,
   parseDocument,
   type Listing,
@@ -9,7 +8,7 @@ import {
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
-import { parseActiveProfile } from '../core/profiles';
+import { getActiveProfile } from '../core/profiles';
 import { RefusalError } from '../core/refusal';
 import type { PostCollection } from './postCollections';
 
@@ -50,7 +49,7 @@ export async function authorizeActivation<Post>(
   { path, ownerField, maxActiveCount, limitReason }: PostCollection<Post>,
   userId: string,
 ): Promise<Profile> {
-  const profile = parseActiveProfile(await transaction.get(firestore.doc(getProfilePath(userId))));
+  const profile = await getActiveProfile(firestore, userId, transaction);
   const activePosts = await transaction.get(
     firestore
       .collection(path)

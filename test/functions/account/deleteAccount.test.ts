@@ -8,12 +8,12 @@ import {
 } from '@barsati/domain';
 import * as logger from 'firebase-functions/logger';
 
-import { findContactValue } from '../../../functions/src/auth/authUsers';
 import { processDeletions } from '../../../functions/src/account/processDeletions';
+import { findContactValue } from '../../../functions/src/auth/authUsers';
 import { readAllDocuments, readDocument } from '../../support/readDocuments';
 import { setUpTestServer } from '../../support/testServer';
-import { signIn } from '../auth/signIn';
-import { seedPopulatedAccount } from './accountFixtures';
+import { seedPopulatedAccount } from '../support/populatedAccount';
+import { signIn } from '../support/signIn';
 
 jest.mock('firebase-functions/logger');
 

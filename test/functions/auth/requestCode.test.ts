@@ -12,7 +12,8 @@ import * as logger from 'firebase-functions/logger';
 import { seedUser } from '../../../dev/factories/documents';
 import { readAllDocuments } from '../../support/readDocuments';
 import { setUpTestServer } from '../../support/testServer';
-import { requestSentCode } from './signIn';
+import { expectRefusal, getCallOutcome } from '../support/refusals';
+import { requestSentCode } from '../support/signIn';
 
 jest.mock('firebase-functions/logger');
 
@@ -37,9 +38,7 @@ test.each([
 });
 
 test.each(['+44 7911 123456', '011 2301 2345'])('refuses SMS to %s', async (contact) => {
-  await expect(requestCode(contact)).rejects.toMatchObject({
-    details: { reason: 'sms_unsupported' },
-  });
+  await expectRefusal(requestCode(contact), 'sms_unsupported');
   expect(server.smsSender.sendCode).not.toHaveBeenCalled();
 });
 
@@ -70,9 +69,7 @@ test.each([
   }
 
   server.setCurrentTime(START_TIME + windowMs - 1);
-  await expect(requestCode()).rejects.toMatchObject({
-    details: { reason: 'code_rate_limited', retryAfterSeconds: 1 },
-  });
+  await expectRefusal(requestCode(), 'code_rate_limited', { retryAfterSeconds: 1 });
   server.setCurrentTime(START_TIME + windowMs);
   await requestCode();
 
@@ -80,19 +77,15 @@ test.each([
 });
 
 test('sends one code for each burst of concurrent requests', async () => {
-  const requestConcurrently = () =>
-    Promise.allSettled(
-      Array.from({ length: 8 }, (_, index) => requestCode(EMAIL, `203.0.113.${index}`)),
-    );
+  // The first burst creates the contact's rate limit document, and the second updates it.
+  for (const elapsedMs of [0, CODE_RESEND_INTERVAL_MS]) {
+    server.setCurrentTime(START_TIME + elapsedMs);
+    const calls = Array.from({ length: 8 }, (_, index) => requestCode(EMAIL, `203.0.113.${index}`));
 
-  const firstResults = await requestConcurrently();
-  server.setCurrentTime(START_TIME + CODE_RESEND_INTERVAL_MS);
-  const secondResults = await requestConcurrently();
+    const outcomes = await Promise.all(calls.map(getCallOutcome));
 
-  const reasons = [...firstResults, ...secondResults]
-    .filter((result) => result.status === 'rejected')
-    .map((result) => result.reason.details.reason);
-  expect(reasons).toEqual(Array(14).fill('code_rate_limited'));
+    expect(outcomes.sort()).toEqual(['accepted', ...Array(7).fill('code_rate_limited')]);
+  }
   expect(server.emailSender.sendCode).toHaveBeenCalledTimes(2);
 });
 
@@ -101,8 +94,8 @@ test("limits the last X-Forwarded-For address without using the contact's quota"
     await requestCode(`user${index}@example.com`, `198.51.100.${index}, 203.0.113.7`);
   }
 
-  await expect(requestCode(EMAIL, '203.0.113.7')).rejects.toMatchObject({
-    details: { reason: 'code_rate_limited', retryAfterSeconds: 3600 },
+  await expectRefusal(requestCode(EMAIL, '203.0.113.7'), 'code_rate_limited', {
+    retryAfterSeconds: 3600,
   });
   await expect(requestCode(EMAIL, '203.0.113.8')).resolves.toBeUndefined();
 });
@@ -111,9 +104,7 @@ describe('a failed delivery', () => {
   async function failDelivery() {
     const error = Object.assign(new Error(`550 ${EMAIL} is unknown`), { responseCode: 550 });
     server.emailSender.sendCode.mockRejectedValueOnce(error);
-    await expect(requestCode()).rejects.toMatchObject({
-      details: { reason: 'code_delivery_failed' },
-    });
+    await expectRefusal(requestCode(), 'code_delivery_failed');
   }
 
   test('allows an immediate retry', async () => {

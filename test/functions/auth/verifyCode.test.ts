@@ -8,7 +8,8 @@ import {
 
 import { seedUser } from '../../../dev/factories/documents';
 import { setUpTestServer } from '../../support/testServer';
-import { requestSentCode, signIn } from './signIn';
+import { expectRefusal, getCallOutcome } from '../support/refusals';
+import { requestSentCode, signIn } from '../support/signIn';
 
 const EMAIL = 'seeker@example.com';
 const START_TIME = Date.parse('2027-03-01T10:00:00Z');
@@ -16,11 +17,7 @@ const server = setUpTestServer();
 
 const buildWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 const verifyCode = (code, contact = EMAIL) => server.callAs(null, 'verifyCode', { contact, code });
-const getOutcome = (code, contact?) =>
-  verifyCode(code, contact).then(
-    () => 'signed_in',
-    (error) => error.details.reason,
-  );
+const getOutcome = (code, contact?) => getCallOutcome(verifyCode(code, contact));
 
 beforeEach(() => server.setCurrentTime(START_TIME));
 
@@ -59,11 +56,11 @@ test('accepts a code once among concurrent calls', async () => {
 
   const outcomes = await Promise.all(Array.from({ length: 8 }, () => getOutcome(code)));
 
-  expect(outcomes.sort()).toEqual([...Array(7).fill('code_expired'), 'signed_in']);
+  expect(outcomes.sort()).toEqual(['accepted', ...Array(7).fill('code_expired')]);
 });
 
 test.each([
-  [CODE_LIFETIME_MS - 1, 'signed_in'],
+  [CODE_LIFETIME_MS - 1, 'accepted'],
   [CODE_LIFETIME_MS, 'code_expired'],
 ])('a code aged %d ms results in %s', async (ageMs, expected) => {
   const code = await requestSentCode(server, EMAIL);
@@ -82,12 +79,10 @@ test('counts down the attempts and accepts the right code on the last', async ()
   const code = await requestSentCode(server, EMAIL);
 
   for (const remainingAttemptCount of [4, 3, 2, 1]) {
-    await expect(verifyCode(buildWrongCode(code))).rejects.toMatchObject({
-      details: { reason: 'code_wrong', remainingAttemptCount },
-    });
+    await expectRefusal(verifyCode(buildWrongCode(code)), 'code_wrong', { remainingAttemptCount });
   }
 
-  expect(await getOutcome(code)).toBe('signed_in');
+  expect(await getOutcome(code)).toBe('accepted');
 });
 
 test('gives twenty concurrent wrong codes five attempts, then refuses the right code', async () => {
@@ -112,5 +107,5 @@ test('accepts a new code after an invalidated one', async () => {
   for (let index = 0; index < MAX_CODE_ATTEMPTS; index += 1) await getOutcome(wrongCode);
   server.setCurrentTime(START_TIME + CODE_RESEND_INTERVAL_MS);
 
-  expect(await getOutcome(await requestSentCode(server, EMAIL))).toBe('signed_in');
+  expect(await getOutcome(await requestSentCode(server, EMAIL))).toBe('accepted');
 });

@@ -3,8 +3,10 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { seedConversation, seedListing, seedRequirement } from '../../../dev/factories/documents';
 import { QUERY_PAGE_SIZE } from '../../../functions/src/core/pagination';
+import { countDocuments } from '../../support/readDocuments';
 import { setUpTestServer } from '../../support/testServer';
-import { getConversationRef, readConversation } from './chatFixtures';
+import { captureChange } from '../support/captureChange';
+import { getConversationRef, readConversation } from '../support/conversations';
 
 const server = setUpTestServer();
 let listing, listingRef, conversation;
@@ -15,14 +17,8 @@ beforeEach(async () => {
   conversation = await seedConversation(server, listing, 'seeker');
 });
 
-async function captureEvent(postRef, writePost) {
-  const before = await postRef.get();
-  await writePost();
-  return { data: { before, after: await postRef.get() } };
-}
-
-const updateListing = (fields) => captureEvent(listingRef, () => listingRef.update(fields));
-const runTrigger = (event) => server.functions.syncListingSummaries.run(event);
+const updateListing = (fields) => captureChange(listingRef, () => listingRef.update(fields));
+const runTrigger = (change) => server.functions.syncListingSummaries.run({ data: change });
 const readSummary = async ({ id } = conversation) => (await readConversation(server, id)).post;
 const buildRemovedSummary = () => ({
   ...summarizeListing(listing),
@@ -44,28 +40,28 @@ test('closes the summary of a requirement, and not of a listing with the same id
   const requirementConversation = await seedConversation(server, requirement, 'seeker');
   const requirementRef = server.firestore.doc(getRequirementPath(requirement.id));
 
-  await server.functions.syncRequirementSummaries.run(
-    await captureEvent(requirementRef, () => requirementRef.update({ status: 'closed' })),
-  );
+  await server.functions.syncRequirementSummaries.run({
+    data: await captureChange(requirementRef, () => requirementRef.update({ status: 'closed' })),
+  });
 
   expect(await readSummary(requirementConversation)).toMatchObject({ status: 'closed' });
   expect(await readSummary()).toMatchObject({ status: 'active' });
 });
 
 test('marks a deleted listing as removed and keeps its text', async () => {
-  await runTrigger(await captureEvent(listingRef, () => listingRef.delete()));
+  await runTrigger(await captureChange(listingRef, () => listingRef.delete()));
 
   expect(await readSummary()).toEqual(buildRemovedSummary());
 });
 
 test('does not restore the purged text of a hidden listing', async () => {
-  const event = await updateListing({ status: 'hidden' });
+  const change = await updateListing({ status: 'hidden' });
   await getConversationRef(server, conversation.id).update({
     'post.title': '',
     'post.subtitle': '',
   });
 
-  await runTrigger(event);
+  await runTrigger(change);
 
   expect(await readSummary()).toEqual({ ...buildRemovedSummary(), title: '', subtitle: '' });
 });
@@ -77,20 +73,20 @@ test("does not copy another user's listing that reuses the id", async () => {
 });
 
 test('writes the current state when events arrive out of order', async () => {
-  const expiredEvent = await updateListing({ status: 'expired' });
-  const filledEvent = await updateListing({ status: 'filled' });
+  const expiredChange = await updateListing({ status: 'expired' });
+  const filledChange = await updateListing({ status: 'filled' });
 
-  await runTrigger(filledEvent);
-  await runTrigger(expiredEvent);
+  await runTrigger(filledChange);
+  await runTrigger(expiredChange);
 
   expect(await readSummary()).toMatchObject({ status: 'filled' });
 });
 
 test('queries no conversations when the summary is unchanged', async () => {
-  const event = await updateListing({ confirmedAt: Timestamp.now() });
+  const change = await updateListing({ confirmedAt: Timestamp.now() });
   const collectionSpy = jest.spyOn(server.firestore, 'collection');
 
-  await runTrigger(event);
+  await runTrigger(change);
 
   expect(collectionSpy).not.toHaveBeenCalled();
 });
@@ -107,5 +103,5 @@ test('updates more than one page of conversations', async () => {
   const filledQuery = server.firestore
     .collection('conversations')
     .where('post.status', '==', 'filled');
-  expect((await filledQuery.count().get()).data().count).toBe(QUERY_PAGE_SIZE + 1);
+  expect(await countDocuments(filledQuery)).toBe(QUERY_PAGE_SIZE + 1);
 });

@@ -6,8 +6,9 @@ import { buildListing } from '../../../dev/factories/values';
 import { cancelUserVisits } from '../../../functions/src/chat/cancelVisits';
 import { sendVisitReminders } from '../../../functions/src/chat/sendVisitReminders';
 import { setUpTestServer } from '../../support/testServer';
-import { getPushes } from '../notifications/pushFixtures';
-import { readConversation, seedParticipants } from './chatFixtures';
+import { buildVisit, readConversation, seedParticipants } from '../support/conversations';
+import { getPushes } from '../support/pushes';
+import { runAfterNextQuery } from '../support/runAfterNextQuery';
 
 const STARTS_AT = Date.now() + 2 * DAY_MS;
 const REMINDER_TIME = STARTS_AT - VISIT_REMINDER_LEAD_MS;
@@ -21,14 +22,7 @@ beforeEach(async () => {
 
 /** Returns the id of a new conversation between `owner` and the proposer. */
 async function seedVisit(overrides = {}) {
-  const visit = {
-    id: randomUUID(),
-    proposerId: seeker.id,
-    proposedAt: Date.now() - DAY_MS,
-    startsAt: STARTS_AT,
-    status: 'accepted',
-    ...overrides,
-  };
+  const visit = buildVisit(seeker.id, { startsAt: STARTS_AT, status: 'accepted', ...overrides });
   const listing = buildListing({ ownerId: owner.id });
   return (await seedConversation(server, listing, visit.proposerId, { visit })).id;
 }
@@ -51,10 +45,11 @@ describe('sendVisitReminders', () => {
     expect(getPushes(server, owner)).toMatchObject([expectedPush]);
   });
 
-  test('concurrent runs remind once', async () => {
+  test('overlapping runs remind once', async () => {
     await seedVisit();
+    runAfterNextQuery(() => sendVisitReminders(server, STARTS_AT - 1));
 
-    await Promise.all([1, 2].map(() => sendVisitReminders(server, STARTS_AT - 1)));
+    await sendVisitReminders(server, STARTS_AT - 1);
 
     expect(getPushes(server, seeker)).toHaveLength(1);
   });

@@ -2,7 +2,8 @@ import { seedListing, seedUser } from '../../../dev/factories/documents';
 import { STYLESHEET } from '../../../functions/src/listings/page/stylesheet';
 import { colors } from '../../../mobile/src/theme/colors';
 import { setUpTestServer } from '../../support/testServer';
-import { fetchFunction } from '../posts/fetchFunction';
+import { fetchFunction } from '../support/fetchFunction';
+import { storeImages } from '../support/photos';
 
 const server = setUpTestServer();
 
@@ -67,11 +68,7 @@ test.each([
   'answers a request for the cover of a listing that is %s with %d',
   async (status, expectedHttpStatus) => {
     const listing = await seedListing(server, { status });
-    const image = Buffer.from('image');
-    await server.mediaStore.upload(
-      { full: image, card: image, thumbnail: image },
-      listing.photos[0],
-    );
+    await storeImages(server, listing.photos);
 
     const response = await fetchFunction(
       server.functions.getPhoto,

@@ -13,8 +13,9 @@ import {
   expireListings,
   requestListingConfirmations,
 } from '../../../functions/src/listings/staleListings';
+import { countDocuments, readParsedDocument } from '../../support/readDocuments';
 import { setUpTestServer } from '../../support/testServer';
-import { countDocuments, readDocument, runAfterNextQuery } from '../posts/fixtures';
+import { runAfterNextQuery } from '../support/runAfterNextQuery';
 
 const CONFIRMED_AT = Date.now();
 const REQUEST_TIME = CONFIRMED_AT + LISTING_CONFIRMATION_AGE_MS;
@@ -38,7 +39,7 @@ function confirmListing(currentTime) {
 }
 
 async function readStatus() {
-  return (await readDocument(server, listingSchema, getListingPath(listing.id))).status;
+  return (await readParsedDocument(server, listingSchema, getListingPath(listing.id))).status;
 }
 
 describe('requestListingConfirmations', () => {
@@ -96,7 +97,7 @@ describe('expireListings', () => {
     await expireListings(server, EXPIRY_TIME);
     await expireListings(server, EXPIRY_TIME + DAY_MS);
 
-    expect(await readDocument(server, listingSchema, getListingPath(listing.id))).toEqual({
+    expect(await readParsedDocument(server, listingSchema, getListingPath(listing.id))).toEqual({
       ...listing,
       status: 'expired',
       updatedAt: EXPIRY_TIME,

@@ -1,6 +1,5 @@
 import {
   DAY_MS,
-  getConversationPath,
   getListingPath,
   getProfilePath,
   getRequirementPath,
@@ -17,9 +16,11 @@ import { processDeletions } from '../../../functions/src/account/processDeletion
 import { liftSuspension } from '../../../scripts/operatorActions';
 import { readDocument } from '../../support/readDocuments';
 import { setUpTestServer } from '../../support/testServer';
-import { buildProposedVisit } from '../account/accountFixtures';
-import { signIn } from '../auth/signIn';
-import { readReports, submitReport } from './reportFixtures';
+import { buildVisit, readConversation } from '../support/conversations';
+import { expectRefusal } from '../support/refusals';
+import { readReports, submitReport } from '../support/reports';
+import { runAfterNextQuery } from '../support/runAfterNextQuery';
+import { signIn } from '../support/signIn';
 
 const server = setUpTestServer();
 let moderator, reporter, poster, listing, report;
@@ -61,23 +62,17 @@ test('dismiss resolves one report, records who and when, and leaves the post act
 test('refuses a different action on a resolved report', async () => {
   await resolveReport('dismiss');
 
-  await expect(resolveReport('hide_post')).rejects.toMatchObject({
-    details: { reason: 'report_already_resolved' },
-  });
+  await expectRefusal(resolveReport('hide_post'), 'report_already_resolved');
 });
 
 test('refuses a missing report', async () => {
-  await expect(resolveReport('dismiss', { id: 'missing-report' })).rejects.toMatchObject({
-    details: { reason: 'report_not_found' },
-  });
+  await expectRefusal(resolveReport('dismiss', { id: 'missing-report' }), 'report_not_found');
 });
 
 test('refuses a moderator who is the subject of the report', async () => {
   const reportOnModerator = await submitReport(server, reporter, moderator);
 
-  await expect(resolveReport('dismiss', reportOnModerator)).rejects.toMatchObject({
-    details: { reason: 'not_allowed' },
-  });
+  await expectRefusal(resolveReport('dismiss', reportOnModerator), 'not_allowed');
 });
 
 describe('hide_post', () => {
@@ -109,9 +104,7 @@ describe('hide_post', () => {
   test('refuses a report on a user', async () => {
     const reportOnUser = await submitReport(server, reporter, poster);
 
-    await expect(resolveReport('hide_post', reportOnUser)).rejects.toMatchObject({
-      details: { reason: 'report_target_invalid' },
-    });
+    await expectRefusal(resolveReport('hide_post', reportOnUser), 'report_target_invalid');
   });
 });
 
@@ -145,14 +138,26 @@ describe('suspend_user', () => {
   });
 
   test("cancels the user's visits", async () => {
-    const visit = buildProposedVisit(reporter.id);
+    const visit = buildVisit(reporter.id);
     const { id } = await seedConversation(server, listing, reporter.id, { visit });
 
     await resolveReport('suspend_user');
 
-    expect(await readDocument(server, getConversationPath(id))).toMatchObject({
-      visit: { status: 'cancelled' },
-    });
+    expect((await readConversation(server, id)).visit.status).toBe('cancelled');
+  });
+
+  test("cancels the visits of the contact's new account when repeated after a failure", async () => {
+    await deleteAccount(poster);
+    const newAccount = await signIn(server, poster.email);
+    const otherListing = await seedListing(server, { ownerId: reporter.id });
+    const visit = buildVisit(reporter.id);
+    const { id } = await seedConversation(server, otherListing, newAccount.id, { visit });
+    runAfterNextQuery(() => Promise.reject(new Error('Injected failure')));
+    await expect(resolveReport('suspend_user')).rejects.toThrow('Injected failure');
+
+    await resolveReport('suspend_user');
+
+    expect((await readConversation(server, id)).visit.status).toBe('cancelled');
   });
 
   test('does not suspend again when the call is repeated after a lift', async () => {

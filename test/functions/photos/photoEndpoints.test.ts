@@ -4,9 +4,10 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { seedUser } from '../../../dev/factories/documents';
 import { buildPhotoKey } from '../../../dev/factories/values';
 import { getDailyCounterRef } from '../../../functions/src/core/dailyLimits';
+import { countDocuments } from '../../support/readDocuments';
 import { setUpTestServer } from '../../support/testServer';
-import { fetchFunction } from '../posts/fetchFunction';
-import { countDocuments, createJpeg, hasImage, storeTestPhoto } from '../posts/fixtures';
+import { fetchFunction } from '../support/fetchFunction';
+import { createJpeg, hasImage, storeTestPhoto } from '../support/photos';
 
 const server = setUpTestServer();
 let owner;

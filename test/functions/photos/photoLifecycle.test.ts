@@ -5,15 +5,11 @@ import { seedUser } from '../../../dev/factories/documents';
 import { buildListingInput, buildPhotoKey } from '../../../dev/factories/values';
 import { removeUnusedUploads, removeUserPhotos } from '../../../functions/src/photos/removePhotos';
 import { REMOVAL_LEASE_MS } from '../../../functions/src/photos/uploads';
+import { countDocuments, readParsedDocument } from '../../support/readDocuments';
 import { setUpTestServer } from '../../support/testServer';
-import {
-  buildRefusal,
-  countDocuments,
-  hasImage,
-  readDocument,
-  runAfterNextQuery,
-  storeTestPhoto,
-} from '../posts/fixtures';
+import { hasImage, storeTestPhoto } from '../support/photos';
+import { expectRefusal } from '../support/refusals';
+import { runAfterNextQuery } from '../support/runAfterNextQuery';
 
 const UPLOAD_TIME = Date.now();
 const EXPIRY_TIME = UPLOAD_TIME + UNUSED_UPLOAD_LIFETIME_MS;
@@ -43,7 +39,7 @@ function setProfilePhoto(key) {
 }
 
 function readProfile() {
-  return readDocument(server, profileSchema, getProfilePath(owner.id));
+  return readParsedDocument(server, profileSchema, getProfilePath(owner.id));
 }
 
 function countUploads() {
@@ -87,7 +83,7 @@ describe('setProfilePhoto', () => {
   test("refuses another user's photo", async () => {
     const otherKey = await storeTestPhoto(server, { id: 'other-user' });
 
-    await expect(setProfilePhoto(otherKey)).rejects.toMatchObject(buildRefusal('not_allowed'));
+    await expectRefusal(setProfilePhoto(otherKey), 'not_allowed');
   });
 });
 
@@ -110,7 +106,7 @@ describe('storePhoto', () => {
     const key = buildPhotoKey(owner.id);
     interceptNextCall('upload', () => Promise.reject(new Error('Interrupted')));
     await expect(storeTestPhoto(server, owner, key)).rejects.toThrow('Interrupted');
-    await expect(publishWithPhoto(key)).rejects.toMatchObject(buildRefusal('photo_missing'));
+    await expectRefusal(publishWithPhoto(key), 'photo_missing');
 
     await storeTestPhoto(server, owner, key);
 
@@ -180,7 +176,7 @@ describe('removeUnusedUploads', () => {
 
     await runCleanup(EXPIRY_TIME);
 
-    expect(publishError).toMatchObject(buildRefusal('photo_missing', { photoKeys: [photoKey] }));
+    expect(publishError.details).toEqual({ reason: 'photo_missing', photoKeys: [photoKey] });
   });
 
   test('finishes an interrupted removal', async () => {

@@ -9,13 +9,14 @@ import {
 import { seedRequirement, seedUser } from '../../../dev/factories/documents';
 import { closeOverdueRequirements } from '../../../functions/src/requirements/closeOverdueRequirements';
 import { syncRequirementGender } from '../../../functions/src/requirements/syncRequirementGender';
+import { readParsedDocument } from '../../support/readDocuments';
 import { setUpTestServer } from '../../support/testServer';
-import { readDocument } from '../posts/fixtures';
+import { captureChange } from '../support/captureChange';
 
 const server = setUpTestServer();
 
 function readRequirement({ id }) {
-  return readDocument(server, requirementSchema, getRequirementPath(id));
+  return readParsedDocument(server, requirementSchema, getRequirementPath(id));
 }
 
 describe('closeOverdueRequirements', () => {
@@ -57,12 +58,9 @@ describe('syncRequirementGender', () => {
     seeker = await seedUser(server);
   });
 
-  /** Returns the change that the trigger receives. */
-  async function updateProfile(fields) {
+  function updateProfile(fields) {
     const profileRef = server.firestore.doc(getProfilePath(seeker.id));
-    const before = await profileRef.get();
-    await profileRef.update(fields);
-    return { before, after: await profileRef.get() };
+    return captureChange(profileRef, () => profileRef.update(fields));
   }
 
   test("copies a new gender to the user's requirements of any status", async () => {

@@ -1,7 +1,9 @@
-import { conversationSchema, getConversationPath, parseDocument } from '@barsati/domain';
+import { conversationSchema, DAY_MS, getConversationPath, type Visit } from '@barsati/domain';
+import { randomUUID } from 'node:crypto';
 
 import { seedConversation, seedListing } from '../../../dev/factories/documents';
-import { seedPushUser } from '../notifications/pushFixtures';
+import { readParsedDocument } from '../../support/readDocuments';
+import { seedPushUser } from './pushes';
 
 export async function seedParticipants(server) {
   const [seeker, owner] = await Promise.all([
@@ -22,10 +24,17 @@ export function getConversationRef(server, conversationId) {
   return server.firestore.doc(getConversationPath(conversationId));
 }
 
-export async function readConversation(server, conversationId) {
-  return parseDocument(conversationSchema, await getConversationRef(server, conversationId).get());
+export function readConversation(server, conversationId) {
+  return readParsedDocument(server, conversationSchema, getConversationPath(conversationId));
 }
 
-export function expectRefusal(callPromise, reason) {
-  return expect(callPromise).rejects.toMatchObject({ details: { reason } });
+export function buildVisit(proposerId: string, overrides: Partial<Visit> = {}): Visit {
+  return {
+    id: randomUUID(),
+    proposerId,
+    proposedAt: Date.now() - DAY_MS,
+    startsAt: Date.now() + DAY_MS,
+    status: 'proposed',
+    ...overrides,
+  };
 }

@@ -1,10 +1,4 @@
-import {
-  DAY_MS,
-  getProfilePath,
-  getSavedListingPath,
-  getSavedSearchPath,
-  type Visit,
-} from '@barsati/domain';
+import { getProfilePath, getSavedListingPath, getSavedSearchPath } from '@barsati/domain';
 import { randomUUID } from 'node:crypto';
 
 import {
@@ -16,7 +10,9 @@ import {
   seedUpload,
   seedUser,
 } from '../../../dev/factories/documents';
-import { submitReport } from '../moderation/reportFixtures';
+import { buildVisit } from './conversations';
+import { storeImages } from './photos';
+import { submitReport } from './reports';
 
 /** Each value is unique, so a scan for it finds only the user's data and copies of it. */
 export const PERSONAL_TEXT = {
@@ -34,33 +30,15 @@ export const PERSONAL_TEXT = {
   reportNote: 'He asked for my Aadhaar',
 };
 
-export function buildProposedVisit(proposerId: string): Visit {
-  const proposedAt = Date.now();
-  return {
-    id: randomUUID(),
-    proposerId,
-    proposedAt,
-    startsAt: proposedAt + DAY_MS,
-    status: 'proposed',
-  };
-}
-
-export async function storeImages({ mediaStore }, photoKeys: string[]): Promise<void> {
-  const image = Buffer.from('image');
-  for (const photoKey of photoKeys) {
-    await mediaStore.upload({ full: image, card: image, thumbnail: image }, photoKey);
-  }
-}
-
 /** A thread with a message of `otherUser`, then an unread message of `user`. */
-async function seedThread(server, post, initiator, user, otherUser) {
+async function seedUnreadThread(server, post, initiator, user, otherUser) {
   const lastMessage = { id: randomUUID(), senderId: user.id, body: PERSONAL_TEXT.message };
   const conversation = await seedConversation(server, post, initiator.id, {
     lastMessage,
     lastMessageAt: 2000,
     [initiator === user ? 'unreadCountB' : 'unreadCountA']: 1,
     unreadUserIds: [otherUser.id],
-    visit: buildProposedVisit(otherUser.id),
+    visit: buildVisit(otherUser.id),
   });
   await seedMessage(server, conversation.id, {
     senderId: otherUser.id,
@@ -94,8 +72,8 @@ export async function seedPopulatedAccount(server) {
   ]);
   const photoKeys = [photoKey, ...listing.photos];
   const [listingThread, initiatedThread] = await Promise.all([
-    seedThread(server, listing, otherUser, user, otherUser),
-    seedThread(server, otherListing, user, user, otherUser),
+    seedUnreadThread(server, listing, otherUser, user, otherUser),
+    seedUnreadThread(server, otherListing, user, user, otherUser),
     seedConversation(server, requirement, otherUser.id),
     storeImages(server, photoKeys),
     firestore

@@ -1,8 +1,8 @@
 import { DAY_MS, type CallableName, type CallablePayload } from '@barsati/domain';
 import { randomUUID } from 'node:crypto';
 
-import { buildListingInput, buildRequirementInput } from '../../dev/factories/values';
-import { PERSONAL_TEXT } from './account/accountFixtures';
+import { buildListingInput, buildRequirementInput } from '../../../dev/factories/values';
+import { PERSONAL_TEXT } from './populatedAccount';
 
 type CallablePayloads = { [Name in CallableName]: CallablePayload<Name> };
 

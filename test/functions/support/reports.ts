@@ -13,6 +13,8 @@ function getReportTarget(target) {
 /** Reports a seeded listing, requirement or user, and returns the reporter's open report on it. */
 export async function submitReport(server, reporter, target, overrides = {}): Promise<Report> {
   const payload = { ...getReportTarget(target), reason: 'fake', ...overrides };
+  // Gives each report its own createdAt, by which readReports orders them.
+  server.setCurrentTime(server.getCurrentTime() + 1);
   await server.callAs(reporter, 'createReport', payload);
   return (await readReports(server)).find(
     ({ reporterId, targetId, status }) =>
