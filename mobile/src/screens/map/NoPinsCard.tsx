@@ -42,7 +42,7 @@ export function NoPinsCard({ region, filters, onMoveMap }: NoPinsCardProps): Rea
     if (describeActiveFilters(filters).length > 0) {
       return {
         title,
-        message: 'Nothing here fits these filters yet.',
+        message: 'Nothing here fits your filters.',
         action: { label: 'Clear filters', onPress: () => changeFilters(EMPTY_LISTING_FILTERS) },
       };
     }

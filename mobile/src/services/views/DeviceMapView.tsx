@@ -80,6 +80,7 @@ export function DeviceMapView({
         // Android reads userInterfaceStyle once, so a theme change remounts the map at lastRegion.
         key={themeName}
         ref={mapRef}
+        role="group"
         accessibilityLabel={label}
         style={StyleSheet.absoluteFill}
         userInterfaceStyle={themeName}
