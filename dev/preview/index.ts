@@ -5,10 +5,10 @@ import { registerApp } from '../../mobile/src/registerApp';
 import { createBundledGeocoder } from '../../mobile/src/services/geocoder/bundledGeocoder';
 import { createEmulatorClients } from '../emulatorClients';
 import { DEV_EMULATORS, DEV_SUPPORT_EMAIL, TEST_EMULATORS } from '../emulators';
-import { createFakePhonePushService } from '../fakes/fakePhonePushService';
 import { createPreviewDeviceStatus } from './services/previewDeviceStatus';
 import { createPreviewLocationService } from './services/previewLocationService';
 import { createPreviewPhotoService } from './services/previewPhotoService';
+import { createPreviewPushService } from './services/previewPushService';
 import { createPreviewShareService } from './services/previewShareService';
 import { previewViews } from './views/previewViews';
 
@@ -24,7 +24,7 @@ registerApp({
   geocoder: createBundledGeocoder(),
   locationService: createPreviewLocationService(),
   photoService: createPreviewPhotoService(),
-  pushService: createFakePhonePushService(),
+  pushService: createPreviewPushService(),
   shareService: createPreviewShareService(),
   views: previewViews,
   supportEmail: DEV_SUPPORT_EMAIL,

@@ -6,14 +6,13 @@ import { seedBlock } from '../../dev/factories/documents';
 import {
   findMessage,
   openThread,
-  readMessageBodies,
   seedChat,
-  seedMessages,
   seedParticipants,
   sendText,
 } from '../screens/chat/chatFixtures';
 import { admin } from '../support/admin';
 import { openMeRow, openTab, pressButton, pressLink } from '../support/interactions';
+import { readMessageBodies, seedMessages } from '../support/messages';
 import { readSentPushes } from '../support/sentRecords';
 import { setUpTestApp } from '../support/testApp';
 
@@ -52,12 +51,12 @@ test('acceptance 7: a message from a blocked user fails with "You can\'t message
 
   expect(await screen.findByText("You can't message this user")).toBeOnTheScreen();
   expect(await findMessage('Not sent', 'Are you there?')).toBeOnTheScreen();
-  expect(await readMessageBodies(conversationId)).toEqual([]);
+  expect(await readMessageBodies(admin, conversationId)).toEqual([]);
 });
 
 test('acceptance 9: a listing marked filled leaves search, and its chat stays accessible', async () => {
   const { seeker, owner, listing, conversationId } = await seedChat(app);
-  await seedMessages(conversationId, seeker.id, ['Is it available?']);
+  await seedMessages(admin, conversationId, seeker.id, ['Is it available?']);
   await app.launch(owner);
   await screen.findByText(listing.title);
 

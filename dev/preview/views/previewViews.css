@@ -8,3 +8,8 @@
 div:has(+ input[role='switch']) {
   background-color: var(--thumb) !important;
 }
+
+/* A native multiline input is as high as its text, whereas a textarea defaults to two rows. */
+textarea {
+  field-sizing: content;
+}

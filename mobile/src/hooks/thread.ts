@@ -10,6 +10,7 @@ import { useCallback } from 'react';
 import type { MessageCursor } from '../api/messages';
 import { useFetchOlderMessagesMutation } from '../store/endpoints/chat';
 import {
+  isThreadComplete,
   selectConversation,
   selectThread,
   threadBlurred,
@@ -91,7 +92,7 @@ export function useThread(conversationId: string): Thread {
     isInitiator,
     isLoading: thread.messages === undefined && !isAssumedNew,
     isUnavailable: thread.conversation === null && !isInitiator,
-    isComplete: thread.olderCursor === null || isAssumedNew,
+    isComplete: isThreadComplete(thread) || isAssumedNew,
     paging: useOlderMessages(conversationId, thread.olderCursor),
   };
 }

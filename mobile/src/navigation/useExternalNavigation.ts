@@ -1,6 +1,6 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { Linking } from 'react-native';
+import { Keyboard, Linking } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { useServices } from '../context/ServicesContext';
@@ -17,6 +17,8 @@ function isTargetOpen(navigationRef: NavigationRef, { name, params }: ExternalTa
 /** Pushes a screen, because `navigate` would reuse the screen of another thread or listing. */
 function openTarget(navigationRef: NavigationRef, target: ExternalTarget): void {
   if (isTargetOpen(navigationRef, target)) return;
+  // Otherwise the keyboard can keep typing into an input of the covered screen.
+  Keyboard.dismiss();
   navigationRef.dispatch(StackActions.push(target.name, target.params));
 }
 

@@ -1,14 +1,11 @@
 import {
   DAY_MS,
-  getCalendarDate,
-  getInstant,
+  getConversationPath,
   getProfilePath,
   HOUR_MS,
   MAX_MESSAGE_LENGTH,
   MAX_RENT,
-  MINUTE_MS,
 } from '@barsati/domain';
-import { randomUUID } from 'node:crypto';
 
 import {
   seedBlock,
@@ -18,44 +15,16 @@ import {
   seedUser,
 } from '../../../dev/factories/documents';
 import { seedPhotos } from '../../../dev/factories/photos';
-import { buildListing, buildRequirement } from '../../../dev/factories/values';
 import { admin } from '../../support/admin';
 import { test } from '../support/phone';
+import { stallRequests } from '../support/requests';
+import { seedChat } from '../support/seedChat';
 
 const LOCATION = { city: 'Tirupati', locality: 'Bairagipatteda', lat: 13.62, lng: 79.42 };
 const LISTING_ID = '0c4a7000-0000-4000-8000-000000000001';
-const FIRESTORE_LISTEN_URL = '**/Listen/**';
-
-/** Each message is [sender, body], one minute after the one before it. */
-async function seedChat(user, { name, photo, listing = {}, ageMs = 0, messages, visit = null }) {
-  const owner = await seedUser(admin, { name });
-  const post = photo
-    ? buildListing({
-        ownerId: owner.id,
-        photos: await seedPhotos(admin, owner.id, [photo]),
-        ...listing,
-      })
-    : buildRequirement({ userId: owner.id, propertyType: 'room' });
-  const startTime = Date.now() - ageMs - messages.length * MINUTE_MS;
-  const senderIds = { user: user.id, owner: owner.id };
-  const { id } = await seedConversation(admin, post, user.id, {
-    lastReadB: startTime,
-    visit: visit && {
-      id: randomUUID(),
-      proposerId: senderIds[visit.proposer],
-      proposedAt: startTime + 1.5 * MINUTE_MS,
-      startsAt: getInstant(getCalendarDate(Date.now() + 8 * DAY_MS), '11:00'),
-      status: visit.status,
-    },
-  });
-  for (const [index, [sender, body]] of messages.entries())
-    await seedMessage(admin, id, {
-      senderId: senderIds[sender],
-      body,
-      createdAt: startTime + index * MINUTE_MS,
-    });
-  return owner;
-}
+const LONGEST_BODY = 'I work nearby and need a quiet place. '
+  .repeat(30)
+  .slice(0, MAX_MESSAGE_LENGTH);
 
 test('Chats and a thread', async ({ page, phone }) => {
   const user = await seedUser(admin);
@@ -98,24 +67,6 @@ test('Chats and a thread', async ({ page, phone }) => {
   await phone.waitForText('Farah Ali');
   await phone.saveScreenshot('chats');
 
-  await phone.press(/^Rohan Verma/);
-  await phone.waitForText('Propose another time');
-  await phone.saveScreenshot('thread-visit-proposed');
-  await phone.press('Accept');
-  await phone.waitForText('Visit confirmed');
-  await phone.saveScreenshot('thread-visit-confirmed');
-  await page.getByRole('alert').waitFor({ state: 'hidden' });
-  await phone.press('Change');
-  await phone.press('Propose new time');
-  await phone.saveScreenshot('thread-visit-change');
-  await phone.press('Cancel visit');
-  await page.route('**/setVisitStatus', () => {});
-  await phone.press('Yes, cancel it');
-  await phone.saveScreenshot('thread-visit-cancelling');
-  await phone.press('Keep visit');
-  await phone.press('Close');
-  await phone.press('Go back');
-
   await phone.press(/^Meera Nair/);
   await phone.enterText('Message', 'Great, see you then!');
   await phone.press('Send');
@@ -141,6 +92,7 @@ test('the longest text, a scam, a block and a deleted user', async ({ phone }) =
     },
     ageMs: 2 * DAY_MS,
     messages: [
+      ['user', LONGEST_BODY],
       ['owner', 'मैं आर्मी में हूँ। Pay the token amount before the visit and I will courier the keys.'],
     ],
   });
@@ -164,7 +116,13 @@ test('the longest text, a scam, a block and a deleted user', async ({ phone }) =
   await phone.press('Send');
   await phone.waitForText("You can't message this user");
   await phone.saveScreenshot('thread-refused');
-  await phone.enterText('Message', 'A long message. '.repeat(70).slice(0, MAX_MESSAGE_LENGTH + 4));
+  await phone.press('Delete');
+  await phone.saveScreenshot('thread-delete-message');
+  await phone.press('Cancel');
+  await phone.scrollToText('Never pay');
+  await phone.saveScreenshot('thread-scrolled');
+  await phone.press('Go to the latest message');
+  await phone.enterText('Message', `${LONGEST_BODY} Thanks`);
   await phone.saveScreenshot('thread-too-long');
   await phone.press('Go back');
   await phone.saveScreenshot('chats-longest');
@@ -173,7 +131,7 @@ test('the longest text, a scam, a block and a deleted user', async ({ phone }) =
   await phone.saveScreenshot('thread-deleted-user');
 });
 
-test('no chats, loading and a new thread', async ({ page, phone }) => {
+test('no chats and a new thread', async ({ phone }) => {
   const owner = await seedUser(admin, { name: 'Lakshmi Prasad' });
   const photos = await seedPhotos(admin, owner.id, ['twin-2']);
   const title = 'Twin-sharing PG with home meals';
@@ -188,18 +146,30 @@ test('no chats, loading and a new thread', async ({ page, phone }) => {
   await phone.press('Chat');
   await phone.waitForText('Never pay');
   await phone.saveScreenshot('thread-new');
-  await phone.press('Plan a visit');
-  await phone.saveScreenshot('thread-visit-form');
-  await phone.press('Close');
-  await phone.press('Go back');
-  await phone.press('Go back');
+});
 
+test('Chats and a thread that do not load', async ({ page, phone }) => {
+  const user = await seedUser(admin);
+  await seedChat(user, { name: 'Meera Nair', photo: 'bedroom-1', messages: [['user', 'Hello']] });
+  await phone.signIn(user.email);
   await phone.openTab('Chats');
-  await page.route(FIRESTORE_LISTEN_URL, () => {});
+  await phone.waitForText('Meera Nair');
+  await phone.press('Unread', 'radio');
+  await phone.saveScreenshot('chats-no-unread');
+
+  await stallRequests(page, '**/Listen/**');
   await phone.press('My posts', 'radio');
   await phone.saveScreenshot('chats-loading');
-  await phone.getText("We couldn't load this").waitFor({ timeout: 20_000 });
+  await phone.waitForText("We couldn't load this");
   await phone.saveScreenshot('chats-error');
+
+  await phone.press('All', 'radio');
+  await phone.press(/^Meera Nair/);
+  await phone.saveScreenshot('thread-loading');
+  await phone.waitForText("We couldn't load this");
+  await phone.saveScreenshot('thread-error');
+  await phone.setOffline(true);
+  await phone.saveScreenshot('thread-offline-empty');
 });
 
 test("the owner's menu", async ({ phone }) => {
@@ -228,4 +198,8 @@ test("the owner's menu", async ({ phone }) => {
   await seedBlock(admin, { blockerId: owner.id, blockedId: seeker.id });
   await phone.waitForText('You blocked this user.');
   await phone.saveScreenshot('thread-blocked');
+
+  await admin.firestore.doc(getConversationPath(id)).delete();
+  await phone.waitForText('This chat is no longer available');
+  await phone.saveScreenshot('thread-unavailable');
 });

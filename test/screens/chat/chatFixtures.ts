@@ -1,15 +1,11 @@
-import { getConversationPath, getMessagesPath, getSettingsPath } from '@barsati/domain';
+import { getConversationPath } from '@barsati/domain';
 import { screen } from '@testing-library/react-native';
-import { Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
 import { seedConversation, seedUser } from '../../../dev/factories/documents';
-import {
-  buildPushReceipt,
-  getPushReceiptRef,
-} from '../../../functions/src/notifications/pushReceipts';
 import { admin } from '../../support/admin';
 import { enterText, openTab, pressButton } from '../../support/interactions';
+import { readDocument } from '../../support/readDocuments';
 
 export async function seedParticipants(app, { owner: ownerOverrides = {}, listing = {} } = {}) {
   const [seeker, owner] = await Promise.all([
@@ -36,49 +32,8 @@ export async function seedChat(app, overrides = {}) {
   return { ...participants, conversationId: id };
 }
 
-/**
- * Returns message ids that the trigger skips, because their receipts exist. A burst of triggers
- * contends for the conversation's lock, which delays every other test on the emulator.
- */
-export async function seedSkippedMessageIds(conversationId: string, count: number) {
-  const conversationRef = admin.firestore.doc(getConversationPath(conversationId));
-  const messageIds = Array.from({ length: count }, () => randomUUID());
-  const batch = admin.firestore.batch();
-  for (const messageId of messageIds)
-    batch.set(getPushReceiptRef(conversationRef, messageId), buildPushReceipt(Date.now()));
-  await batch.commit();
-  return messageIds;
-}
-
-/** Writes messages 1 µs apart, and leaves the conversation unchanged. */
-export async function seedMessages(conversationId: string, senderId: string, bodies: string[]) {
-  const messageIds = await seedSkippedMessageIds(conversationId, bodies.length);
-  const { seconds, nanoseconds } = Timestamp.now();
-  const batch = admin.firestore.batch();
-  bodies.forEach((body, index) => {
-    const clientId = messageIds[index];
-    const createdAt = new Timestamp(seconds, nanoseconds + index * 1000);
-    const messageRef = admin.firestore.collection(getMessagesPath(conversationId)).doc(clientId);
-    batch.set(messageRef, { senderId, body, clientId, createdAt });
-  });
-  await batch.commit();
-}
-
-export const buildBodies = (prefix: string, count: number) =>
-  Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
-
-export async function readMessageBodies(conversationId: string) {
-  const messages = admin.firestore.collection(getMessagesPath(conversationId));
-  return (await messages.orderBy('createdAt').get()).docs.map((message) => message.get('body'));
-}
-
-export async function readConversation(conversationId: string) {
-  return (await admin.firestore.doc(getConversationPath(conversationId)).get()).data();
-}
-
-export async function readOpenConversationId(userId: string) {
-  return (await admin.firestore.doc(getSettingsPath(userId)).get()).get('openConversationId');
-}
+export const readConversation = (conversationId: string) =>
+  readDocument(admin, getConversationPath(conversationId));
 
 export async function openThread(otherUserName: string) {
   await openTab('Chats');

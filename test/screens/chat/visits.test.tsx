@@ -2,6 +2,9 @@ import { DAY_MS, getCalendarDate, getInstant } from '@barsati/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
+import { seedBlock } from '../../../dev/factories/documents';
+import { RequestError } from '../../../mobile/src/api/failure';
+import { admin } from '../../support/admin';
 import { connectAs } from '../../support/clients';
 import { pressButton, pressLink } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
@@ -41,7 +44,11 @@ async function openProposedVisit() {
   const backend = await app.launch(seeker);
   await openThread('Meera Nair');
   const readVisit = async () => (await readConversation(conversationId)).visit;
-  return { seeker, backend, proposeAsOwner, readVisit };
+  async function respondAsOwner(status: string) {
+    const visitId = (await readVisit()).id;
+    await ownerBackend.callFunction('setVisitStatus', { conversationId, visitId, status });
+  }
+  return { seeker, owner, backend, proposeAsOwner, respondAsOwner, readVisit };
 }
 
 test('a visit can be proposed before any message', async () => {
@@ -111,6 +118,55 @@ test('accepting a proposal that has since changed fails and says so', async () =
 
   expect(await screen.findByText(/This visit has changed/)).toBeOnTheScreen();
   expect(await readVisit()).toMatchObject({ status: 'proposed' });
+});
+
+test('retrying a proposal whose reply was lost keeps the acceptance that followed it', async () => {
+  const { backend, respondAsOwner, readVisit } = await openProposedVisit();
+  await pressButton('Propose another time');
+  await chooseVisitTime(getVisitTime(3));
+  const { callFunction } = backend;
+  jest.spyOn(backend, 'callFunction').mockImplementationOnce(async (name, payload) => {
+    await callFunction(name, payload);
+    throw new RequestError({ reason: 'network' }, `Dropped the reply of ${name}`);
+  });
+  await pressButton('Propose new time');
+  await screen.findByText(/^We couldn't reach Barsati/);
+  await respondAsOwner('accepted');
+
+  await pressButton('Propose new time');
+
+  await screen.findByRole('button', { name: 'Chat menu' });
+  expect(await readVisit()).toMatchObject({ status: 'accepted' });
+});
+
+test('accepting a visit asks for the notification permission, which its reminder needs', async () => {
+  await openProposedVisit();
+
+  await pressButton('Accept');
+
+  await waitFor(() => expect(app.device.pushService.state.promptCount).toBe(1));
+});
+
+test('a block cancels the visit', async () => {
+  const { seeker, owner } = await openProposedVisit();
+
+  await seedBlock(admin, { blockerId: owner.id, blockedId: seeker.id });
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
+test('a cancellation that arrived while the thread was closed shows in it offline', async () => {
+  const { seeker, respondAsOwner } = await openProposedVisit();
+  await app.waitForStoredText(seeker, 'threads', 'proposed');
+  await pressButton('Go back');
+  await respondAsOwner('cancelled');
+  await app.waitForStoredText(seeker, 'conversations', 'cancelled');
+
+  app.setOffline(true);
+  await app.restart();
+  await openThread('Meera Nair');
+
+  expect(screen.getByText('Cancelled')).toBeOnTheScreen();
 });
 
 test('the owner sends the private address after confirming it and the recipient', async () => {

@@ -8,7 +8,6 @@ import { CountBadge, PressableArea, Skeleton, Text } from '../../components/ui';
 import { useChatParticipant, type ChatParticipant } from '../../hooks/conversations';
 import { formatActivityTime, POST_SUMMARY_STATUS_LABELS } from '../../text/chatText';
 import { joinDetails } from '../../text/formats';
-import type { ColorToken } from '../../theme';
 import type { ChatItem } from './chatItems';
 
 interface ChatPictureProps {
@@ -32,10 +31,11 @@ function ChatPicture({ photoKey, profile }: ChatPictureProps): ReactElement {
   );
 }
 
-function getPreviewColor({ hasFailed, unreadCount }: ChatItem): ColorToken {
-  if (hasFailed) return 'danger';
-  return unreadCount > 0 ? 'foreground' : 'muted';
-}
+const PREVIEW_TEXT_PROPS = {
+  regular: { variant: 'body', color: 'muted' },
+  emphasized: { variant: 'label', color: 'foreground' },
+  failed: { variant: 'body', color: 'danger' },
+} as const;
 
 interface ChatRowProps {
   item: ChatItem;
@@ -81,12 +81,7 @@ export function ChatRow({ item, currentTime, isFirst, isLast }: ChatRowProps): R
             {postLine}
           </Text>
           <View className="flex-row items-center gap-2">
-            <Text
-              variant={unreadCount > 0 ? 'label' : 'body'}
-              color={getPreviewColor(item)}
-              numberOfLines={1}
-              className="flex-1"
-            >
+            <Text {...PREVIEW_TEXT_PROPS[item.previewStyle]} numberOfLines={1} className="flex-1">
               {preview}
             </Text>
             <CountBadge count={unreadCount} />

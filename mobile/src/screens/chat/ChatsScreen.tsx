@@ -15,7 +15,7 @@ import {
 import { useQueuedMessages } from '../../hooks/messageQueue';
 import { useOwnProfile } from '../../hooks/session';
 import { buildOptions } from '../../text/labels';
-import { buildChatItems, buildUnlistedChatItems, type ChatItem } from './chatItems';
+import { buildChatItems, type ChatItem } from './chatItems';
 import { ChatRow, ChatRowSkeleton } from './ChatRow';
 import { ListenerLoadingState } from './ListenerLoadingState';
 import { NoChats } from './NoChats';
@@ -38,10 +38,10 @@ export function ChatsScreen(): ReactElement {
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToTop(), [filter]);
 
-  const items = [
-    ...(filter === 'all' ? buildUnlistedChatItems(conversations ?? [], queuedMessages) : []),
-    ...buildChatItems(conversations ?? [], queuedMessages, userId),
-  ];
+  const items = buildChatItems(
+    { conversations: conversations ?? [], queuedMessages, userId, currentTime },
+    filter,
+  );
 
   const emptyList = conversations ? (
     <NoChats filter={filter} onShowAll={() => setFilter('all')} />

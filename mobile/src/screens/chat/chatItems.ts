@@ -1,12 +1,18 @@
-import { getOtherParticipantId, getUnreadCount, type Conversation } from '@barsati/domain';
+import {
+  getAllowedVisitResponses,
+  getOtherParticipantId,
+  getUnreadCount,
+  type Conversation,
+} from '@barsati/domain';
 
+import type { ConversationFilter } from '../../hooks/conversations';
 import type { QueuedMessage, ThreadSubject } from '../../hooks/messageQueue';
 import { describeVisitStatus } from '../../text/chatText';
 
 interface LastActivity {
   preview: string;
+  previewStyle: 'regular' | 'emphasized' | 'failed';
   activityTime: number;
-  hasFailed: boolean;
 }
 
 export interface ChatItem extends ThreadSubject, LastActivity {
@@ -14,57 +20,85 @@ export interface ChatItem extends ThreadSubject, LastActivity {
   unreadCount: number;
 }
 
+interface ChatItemsSource {
+  conversations: Conversation[];
+  queuedMessages: QueuedMessage[];
+  userId: string;
+  currentTime: number;
+}
+
 function indexLastMessages(queuedMessages: QueuedMessage[]): Map<string, QueuedMessage> {
   return new Map(queuedMessages.map((message) => [message.conversationId, message]));
 }
 
 function describeQueuedMessage({ body, createdAt, failureReason }: QueuedMessage): LastActivity {
-  const hasFailed = failureReason !== undefined;
-  const preview = `${hasFailed ? 'Not sent' : 'Sending'}: ${body}`;
-  return { preview, activityTime: createdAt, hasFailed };
+  return failureReason === undefined
+    ? { preview: `Sending: ${body}`, previewStyle: 'regular', activityTime: createdAt }
+    : { preview: `Not sent: ${body}`, previewStyle: 'failed', activityTime: createdAt };
 }
 
-function getPreview({ lastMessage, lastMessageAt, visit }: Conversation, userId: string): string {
-  if (visit !== null && visit.proposedAt >= (lastMessageAt ?? 0))
-    return describeVisitStatus(visit.status);
-  if (lastMessage === null) return '';
-  return lastMessage.senderId === userId ? `You: ${lastMessage.body}` : lastMessage.body;
-}
-
-/** A queued message takes the position of its conversation's last message. */
-export function buildChatItems(
-  conversations: Conversation[],
-  queuedMessages: QueuedMessage[],
+/** The later of the last message and the visit's proposal. */
+function describeConversation(
+  conversation: Conversation,
   userId: string,
-): ChatItem[] {
+  currentTime: number,
+): LastActivity {
+  const { lastMessage, visit } = conversation;
+  const lastMessageAt = conversation.lastMessageAt ?? conversation.createdAt;
+  // A proposal adds nothing to the unread count.
+  const canAcceptVisit =
+    visit !== null && getAllowedVisitResponses(visit, userId, currentTime).includes('accepted');
+  const previewStyle =
+    canAcceptVisit || getUnreadCount(conversation, userId) > 0 ? 'emphasized' : 'regular';
+
+  if (visit !== null && visit.proposedAt >= lastMessageAt)
+    return {
+      preview: describeVisitStatus(visit.status),
+      previewStyle,
+      activityTime: visit.proposedAt,
+    };
+  const prefix = lastMessage?.senderId === userId ? 'You: ' : '';
+  return { preview: prefix + (lastMessage?.body ?? ''), previewStyle, activityTime: lastMessageAt };
+}
+
+/** A conversation with queued messages shows the last of them. */
+function buildListedItems({
+  conversations,
+  queuedMessages,
+  userId,
+  currentTime,
+}: ChatItemsSource): ChatItem[] {
   const lastQueuedMessages = indexLastMessages(queuedMessages);
   return conversations.map((conversation) => {
     const queuedMessage = lastQueuedMessages.get(conversation.id);
+    const lastActivity = queuedMessage
+      ? describeQueuedMessage(queuedMessage)
+      : describeConversation(conversation, userId, currentTime);
     return {
       conversationId: conversation.id,
       otherUserId: getOtherParticipantId(conversation, userId),
       post: conversation.post,
       unreadCount: getUnreadCount(conversation, userId),
-      preview: getPreview(conversation, userId),
-      activityTime: conversation.lastMessageAt ?? conversation.createdAt,
-      hasFailed: false,
-      ...(queuedMessage && describeQueuedMessage(queuedMessage)),
+      ...lastActivity,
     };
   });
 }
 
-/** The chats that only the queue knows, newest first. Without them a refused message is unreachable. */
-export function buildUnlistedChatItems(
-  conversations: Conversation[],
-  queuedMessages: QueuedMessage[],
-): ChatItem[] {
+/** The chats that exist only in the queue. Without them a refused message is unreachable. */
+function buildUnlistedItems({ conversations, queuedMessages }: ChatItemsSource): ChatItem[] {
   const lastQueuedMessages = indexLastMessages(queuedMessages);
   for (const { id } of conversations) lastQueuedMessages.delete(id);
-  return Array.from(lastQueuedMessages.values())
-    .reverse()
-    .flatMap((message) => {
-      const { conversationId, subject } = message;
-      if (subject === undefined) return [];
-      return { ...subject, ...describeQueuedMessage(message), conversationId, unreadCount: 0 };
-    });
+  return Array.from(lastQueuedMessages.values()).flatMap((message) => {
+    const { conversationId, subject } = message;
+    if (subject === undefined) return [];
+    return { ...subject, ...describeQueuedMessage(message), conversationId, unreadCount: 0 };
+  });
+}
+
+/** The rows of Chats, the most recent activity first. */
+export function buildChatItems(source: ChatItemsSource, filter: ConversationFilter): ChatItem[] {
+  const unlistedItems = filter === 'all' ? buildUnlistedItems(source) : [];
+  return [...unlistedItems, ...buildListedItems(source)].sort(
+    (first, second) => second.activityTime - first.activityTime,
+  );
 }

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { latestMessagesReceived, threadsRestored, threadsSlice } from './threads';
+import { MESSAGE_PAGE_SIZE } from '../../api/messages';
 import { messageSent } from './messageQueue';
+import { isThreadComplete, latestMessagesReceived, threadsRestored, threadsSlice } from './threads';
 
 const conversationId = 'listing_post_user';
 const PAGE_LENGTH = 5;
@@ -56,6 +57,19 @@ test('the first page replaces stored messages, which have no cursor', () => {
   const thread = reduceThread([threadsRestored([storedThread]), receiveLatestPage(7)]);
 
   expect([thread.messages.at(-1).id, thread.olderCursor.id]).toEqual(['3', '3']);
+});
+
+test.each([
+  [MESSAGE_PAGE_SIZE - 1, true],
+  [MESSAGE_PAGE_SIZE, false],
+])('isThreadComplete for %i stored messages is %s', (messageCount, expectedResult) => {
+  const messages = Array.from({ length: messageCount }, (_, index) => buildMessage(index));
+
+  const thread = reduceThread([
+    threadsRestored([{ conversation: { id: conversationId }, messages }]),
+  ]);
+
+  expect(isThreadComplete(thread)).toBe(expectedResult);
 });
 
 test('an acknowledged message is held until the listener delivers it', () => {

@@ -7,7 +7,7 @@ import {
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import type { MessageCursor, MessagePage } from '../../api/messages';
+import { MESSAGE_PAGE_SIZE, type MessageCursor, type MessagePage } from '../../api/messages';
 import { chatEndpoints } from '../endpoints/chat';
 import type { RootState } from '../rootReducer';
 import { selectListedConversation } from './conversations';
@@ -136,13 +136,20 @@ export const {
   selectFocusedConversationId,
 } = threadsSlice.selectors;
 
-/** The thread's copy of the conversation, or the copy in Chats until the thread has one. */
+/** True when no message precedes the held ones. Storage keeps up to one page, and no cursor. */
+export function isThreadComplete({ messages, olderCursor }: Thread): boolean {
+  if (olderCursor !== undefined) return olderCursor === null;
+  return messages !== undefined && messages.length < MESSAGE_PAGE_SIZE;
+}
+
+/** Prefers the copy in Chats, because the thread's copy is updated only while the thread is open. */
 export function selectConversation(
   state: RootState,
   conversationId: string,
 ): Conversation | undefined {
   return (
+    selectListedConversation(state, conversationId) ??
     selectThread(state, conversationId).conversation ??
-    selectListedConversation(state, conversationId)
+    undefined
   );
 }

@@ -18,7 +18,7 @@ import { VisitSheet } from './VisitSheet';
 function UnavailableThread(): ReactElement {
   const navigation = useNavigation();
   return (
-    <Screen header={<ScreenHeader title="Chat" />}>
+    <Screen header={<ScreenHeader title="Chat" />} isScrollable>
       <EmptyState illustration="chats" title="This chat is no longer available">
         <Button
           label="See your chats"
@@ -29,7 +29,8 @@ function UnavailableThread(): ReactElement {
   );
 }
 
-function ChatThread({ conversationId }: { conversationId: string }): ReactElement {
+export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactElement {
+  const { conversationId } = route.params;
   const thread = useThread(conversationId);
   const recipient = useRecipient(thread.subject);
   const queueMessage = useSendMessage(conversationId, thread.subject);
@@ -39,9 +40,13 @@ function ChatThread({ conversationId }: { conversationId: string }): ReactElemen
 
   const openVisitSheet = (): void => setOpenSheetName('visit');
 
+  function scrollToLatest(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   function sendMessage(body: string): void {
     queueMessage(body);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    scrollToLatest();
   }
 
   function renderFooter(): ReactElement {
@@ -90,6 +95,7 @@ function ChatThread({ conversationId }: { conversationId: string }): ReactElemen
         onSend={sendMessage}
         onPlanVisit={openVisitSheet}
         onReport={() => setOpenSheetName('report')}
+        onScrollToLatest={scrollToLatest}
       />
       <VisitSheet
         isOpen={openSheetName === 'visit'}
@@ -107,10 +113,4 @@ function ChatThread({ conversationId }: { conversationId: string }): ReactElemen
       )}
     </Screen>
   );
-}
-
-export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactElement {
-  const { conversationId } = route.params;
-  // A tapped push can change the id of a mounted screen, and the key resets its sheets and scrolling.
-  return <ChatThread key={conversationId} conversationId={conversationId} />;
 }

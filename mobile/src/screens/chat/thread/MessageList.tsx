@@ -1,9 +1,9 @@
-import type { ReactElement, Ref } from 'react';
-import { FlatList, View } from 'react-native';
+import { useState, type ReactElement, type Ref } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
 
 import { ScamWarning } from '../../../components/safety/ScamWarning';
 import { PagingFooter } from '../../../components/states/PagingFooter';
-import { Skeleton, Tag } from '../../../components/ui';
+import { IconButton, Skeleton, Tag } from '../../../components/ui';
 import { useCurrentTime } from '../../../hooks/clock';
 import { useOwnProfile } from '../../../hooks/session';
 import type { Thread } from '../../../hooks/thread';
@@ -20,13 +20,16 @@ const AUTOSCROLL_THRESHOLD = 120;
 
 function MessageListSkeleton(): ReactElement {
   return (
-    <View className="flex-1 justify-end overflow-hidden p-4">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, justifyContent: 'flex-end', padding: 16 }}
+    >
       <ListenerLoadingState>
         <Skeleton className="h-14 w-2/5 self-end rounded-[20px]" />
         <Skeleton className="h-20 w-3/4 rounded-[20px]" />
         <Skeleton className="h-14 w-3/5 self-end rounded-[20px]" />
       </ListenerLoadingState>
-    </View>
+    </ScrollView>
   );
 }
 
@@ -50,6 +53,7 @@ interface MessageListProps {
   onSend: (body: string) => void;
   onPlanVisit: () => void;
   onReport: () => void;
+  onScrollToLatest: () => void;
 }
 
 export function MessageList({
@@ -59,8 +63,10 @@ export function MessageList({
   onSend,
   onPlanVisit,
   onReport,
+  onScrollToLatest,
 }: MessageListProps): ReactElement {
   const currentTime = useCurrentTime();
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
   const items = buildTimeline(thread, useOwnProfile().id);
   if (thread.isLoading && items.length === 0) return <MessageListSkeleton />;
 
@@ -95,24 +101,39 @@ export function MessageList({
 
   const hasOpeners = items.length === 0 && thread.isInitiator && canSend;
   return (
-    <FlatList
-      ref={ref}
-      inverted
-      data={items}
-      renderItem={({ item }) => <View className="py-[3px]">{renderContent(item)}</View>}
-      ListHeaderComponent={
-        hasOpeners ? <Openers postType={thread.post.postType} onSend={onSend} /> : null
-      }
-      ListFooterComponent={<ThreadStart thread={thread} />}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 10 }}
-      maintainVisibleContentPosition={{
-        minIndexForVisible: 0,
-        autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
-      }}
-      initialNumToRender={15}
-      keyboardShouldPersistTaps="handled"
-      onEndReached={thread.paging.handleEndReached}
-      onEndReachedThreshold={0.5}
-    />
+    <>
+      <FlatList
+        ref={ref}
+        inverted
+        data={items}
+        renderItem={({ item }) => <View className="py-[3px]">{renderContent(item)}</View>}
+        ListHeaderComponent={
+          hasOpeners ? <Openers postType={thread.post.postType} onSend={onSend} /> : null
+        }
+        ListFooterComponent={<ThreadStart thread={thread} />}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 10 }}
+        maintainVisibleContentPosition={{
+          minIndexForVisible: 0,
+          autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
+        }}
+        initialNumToRender={15}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledUp(nativeEvent.contentOffset.y > AUTOSCROLL_THRESHOLD)
+        }
+        onEndReached={thread.paging.handleEndReached}
+        onEndReachedThreshold={0.5}
+      />
+      {isScrolledUp && (
+        <IconButton
+          icon="chevron-down"
+          label="Go to the latest message"
+          variant="floating"
+          onPress={onScrollToLatest}
+          className="absolute bottom-3 right-4"
+        />
+      )}
+    </>
   );
 }

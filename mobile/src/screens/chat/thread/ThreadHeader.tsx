@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { UserAvatar } from '../../../components/people/UserAvatar';
 import { IconButton, PressableArea, ScreenHeader, Skeleton, Text } from '../../../components/ui';
@@ -37,7 +38,9 @@ interface ThreadHeaderProps {
   onOpenMenu: () => void;
 }
 
+/** Hides the post while the keyboard is open, when a small phone has no height for it. */
 export function ThreadHeader({ thread, recipient, onOpenMenu }: ThreadHeaderProps): ReactElement {
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   if (recipient === undefined || thread.subject === undefined) return <ScreenHeader title="Chat" />;
   return (
     <>
@@ -46,9 +49,11 @@ export function ThreadHeader({ thread, recipient, onOpenMenu }: ThreadHeaderProp
       >
         <RecipientLink recipient={recipient} />
       </ScreenHeader>
-      <View className="px-4 pb-3 pt-1">
-        <PostSummaryCard post={thread.post} summary={thread.subject.post} />
-      </View>
+      {!isKeyboardVisible && (
+        <View className="px-4 pb-3 pt-1">
+          <PostSummaryCard post={thread.post} summary={thread.subject.post} />
+        </View>
+      )}
     </>
   );
 }

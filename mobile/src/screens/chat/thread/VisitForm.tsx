@@ -1,6 +1,5 @@
-import { visitFormSchema, type VisitFormOutput } from '@barsati/domain';
+import { visitFormSchema } from '@barsati/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -11,8 +10,7 @@ import { useToday } from '../../../hooks/clock';
 import { useIsOffline } from '../../../hooks/device';
 import { useFieldProps } from '../../../hooks/forms';
 import type { Thread } from '../../../hooks/thread';
-import { useProposeVisitMutation } from '../../../hooks/visits';
-import { playLightHaptic } from '../../../services/haptics';
+import { useVisitProposer } from '../../../hooks/visits';
 
 interface VisitFormProps {
   thread: Thread;
@@ -23,25 +21,13 @@ interface VisitFormProps {
 export function VisitForm({ thread, submitLabel, onProposed }: VisitFormProps): ReactElement {
   const today = useToday();
   const isOffline = useIsOffline();
-  const [proposeVisit, { isLoading, error }] = useProposeVisitMutation();
+  const { proposeVisit, isProposing, error } = useVisitProposer(thread, onProposed);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(visitFormSchema),
     defaultValues: { date: '', time: '' },
   });
   const dateField = useFieldProps(control, 'date');
   const timeField = useFieldProps(control, 'time');
-
-  async function submitProposal({ startsAt }: VisitFormOutput): Promise<void> {
-    const result = await proposeVisit({
-      conversationId: thread.conversationId,
-      visitId: randomUUID(),
-      startsAt,
-      isNewConversation: thread.conversation === undefined,
-    });
-    if (result.error) return;
-    playLightHaptic();
-    onProposed();
-  }
 
   return (
     <>
@@ -56,9 +42,9 @@ export function VisitForm({ thread, submitLabel, onProposed }: VisitFormProps): 
       <FailureBanner error={error} />
       <Button
         label={submitLabel}
-        isBusy={isLoading}
+        isBusy={isProposing}
         isDisabled={isOffline}
-        onPress={handleSubmit(submitProposal)}
+        onPress={handleSubmit(({ startsAt }) => proposeVisit(startsAt))}
       />
     </>
   );

@@ -2,7 +2,7 @@ import { getAllowedVisitResponses, type Visit } from '@barsati/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, ConfirmationSheet, Sheet, useToast } from '../../../components/ui';
+import { Button, ConfirmationSheet, Sheet } from '../../../components/ui';
 import { useCurrentTime } from '../../../hooks/clock';
 import { useIsOffline } from '../../../hooks/device';
 import { useOwnProfile } from '../../../hooks/session';
@@ -25,7 +25,6 @@ export function VisitSheet({ isOpen, onClose, thread }: VisitSheetProps): ReactE
   const userId = useOwnProfile().id;
   const currentTime = useCurrentTime();
   const isOffline = useIsOffline();
-  const showToast = useToast();
   const { respondToVisit, pendingResponse } = useVisitResponder(conversationId);
   // A copy, so that the confirmation cannot cancel a proposal that arrived after it opened.
   const [visitToCancel, setVisitToCancel] = useState<Visit | null>(null);
@@ -33,11 +32,6 @@ export function VisitSheet({ isOpen, onClose, thread }: VisitSheetProps): ReactE
   const visit = thread.conversation?.visit;
   const allowedResponses = visit ? getAllowedVisitResponses(visit, userId, currentTime) : [];
   const upcomingVisit = allowedResponses.length > 0 ? visit : null;
-
-  function handleProposed(): void {
-    onClose();
-    showToast({ message: describeVisitStatus('proposed') });
-  }
 
   async function cancelVisit(cancelledVisit: Visit): Promise<void> {
     await respondToVisit(cancelledVisit, 'cancelled');
@@ -71,7 +65,7 @@ export function VisitSheet({ isOpen, onClose, thread }: VisitSheetProps): ReactE
         <VisitForm
           thread={thread}
           submitLabel={upcomingVisit ? 'Propose new time' : 'Propose visit'}
-          onProposed={handleProposed}
+          onProposed={onClose}
         />
       </Sheet>
       {visitToCancel && (

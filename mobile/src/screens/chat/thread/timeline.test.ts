@@ -12,7 +12,7 @@ const buildMessage = (id: string, createdAt: number) => ({
   createdAt,
 });
 
-/** Oldest first, with "day" for each separator. */
+/** The id of each message and the type of each other row, oldest first. */
 function getRowNames({ visit = null, ...overrides }) {
   const source = {
     conversation: { participantA: 'seeker', participantB: 'owner', lastReadB: null, visit },
@@ -23,7 +23,7 @@ function getRowNames({ visit = null, ...overrides }) {
     ...overrides,
   };
   return buildTimeline(source, 'seeker')
-    .map(({ type, key }) => (type === 'day' ? type : key))
+    .map(({ type, key }) => (type === 'message' ? key : type))
     .reverse();
 }
 

@@ -28,7 +28,7 @@ function toQueuedItem(message: QueuedMessage): TimelineItem {
   return { type: 'failedMessage', key: message.id, time: message.createdAt, message };
 }
 
-/** Oldest first. A visit that precedes the loaded messages waits until they reach it. */
+/** Oldest first. Omits a visit that precedes the loaded messages while older ones remain. */
 function buildServerItems(
   { conversation, messages, isComplete }: TimelineSource,
   userId: string,
@@ -45,8 +45,14 @@ function buildServerItems(
   const { visit } = conversation;
   if (visit === null) return items;
   const visitIndex = items.filter(({ time }) => time <= visit.proposedAt).length;
+  // Each proposal is a new row, because `maintainVisibleContentPosition` follows a row that moves.
   if (visitIndex > 0 || isComplete)
-    items.splice(visitIndex, 0, { type: 'visit', key: 'visit', time: visit.proposedAt, visit });
+    items.splice(visitIndex, 0, {
+      type: 'visit',
+      key: `visit-${visit.id}`,
+      time: visit.proposedAt,
+      visit,
+    });
   return items;
 }
 

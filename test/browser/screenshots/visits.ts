@@ -1,0 +1,75 @@
+import { DAY_MS, getCalendarDate } from '@barsati/domain';
+
+import { seedUser } from '../../../dev/factories/documents';
+import { admin } from '../../support/admin';
+import { test, type Phone } from '../support/phone';
+import { stallRequests } from '../support/requests';
+import { seedChat } from '../support/seedChat';
+
+async function openThread(phone: Phone, visit = null) {
+  const user = await seedUser(admin);
+  await seedChat(user, {
+    name: 'Rohan Verma',
+    photo: 'living-2',
+    listing: { title: '2 BHK near the metro', rent: 32_000 },
+    visit,
+    messages: [
+      ['user', 'Is there parking for a scooter?'],
+      ['owner', 'Yes, it is included. Come and see the flat?'],
+    ],
+  });
+  await phone.signIn(user.email);
+  await phone.openTab('Chats');
+  await phone.press(/^Rohan Verma/);
+}
+
+async function waitForToastToExpire({ page }: Phone, message: string) {
+  const toast = page.getByRole('alert').filter({ hasText: message });
+  await toast.waitFor();
+  await toast.waitFor({ state: 'hidden' });
+}
+
+test('proposing a visit', async ({ page, phone }) => {
+  await openThread(phone);
+  await phone.press('Plan a visit');
+  await phone.press('Propose visit');
+  await phone.saveScreenshot('visit-form-invalid');
+
+  const values = { Date: getCalendarDate(Date.now() + 3 * DAY_MS), Time: '18:30' };
+  for (const [fieldName, value] of Object.entries(values)) {
+    await phone.press(fieldName);
+    await page.getByLabel(`${fieldName} picker`).fill(value);
+    await phone.press('Done');
+  }
+  await phone.saveScreenshot('visit-form');
+
+  const failRequests = await stallRequests(page, '**/proposeVisit');
+  await phone.press('Propose visit');
+  await phone.saveScreenshot('visit-form-busy');
+  failRequests();
+  await phone.waitForText("We couldn't reach Barsati");
+  await phone.saveScreenshot('visit-form-error');
+
+  await page.unroute('**/proposeVisit');
+  await phone.press('Propose visit');
+  await waitForToastToExpire(phone, 'Visit proposed');
+  await phone.saveScreenshot('visit-sent');
+});
+
+test('accepting and cancelling a visit', async ({ page, phone }) => {
+  await openThread(phone, { proposer: 'owner', status: 'proposed' });
+  await phone.waitForText('Propose another time');
+  await phone.saveScreenshot('visit-received');
+
+  await phone.press('Accept');
+  await page.getByRole('alert').waitFor();
+  await phone.saveScreenshot('visit-confirmed');
+
+  await phone.press('Change');
+  await phone.saveScreenshot('visit-change');
+  await phone.press('Cancel visit');
+  await phone.saveScreenshot('visit-cancel-confirmation');
+  await phone.press('Yes, cancel it');
+  await waitForToastToExpire(phone, 'Visit cancelled');
+  await phone.saveScreenshot('visit-cancelled');
+});
