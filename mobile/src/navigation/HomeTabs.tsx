@@ -7,6 +7,7 @@ import { ChatsScreen } from '../screens/chat/ChatsScreen';
 import { FlatmatesScreen } from '../screens/flatmates/FlatmatesScreen';
 import { ListingsScreen } from '../screens/listings/ListingsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { HomeTabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -15,7 +16,11 @@ const Tab = createBottomTabNavigator<HomeTabParamList>();
 export function HomeTabs(): ReactElement {
   const unreadCount = useTotalUnreadCount();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Listings" component={ListingsScreen} />
       <Tab.Screen name="Flatmates" component={FlatmatesScreen} />
       <Tab.Screen name="Map" component={MapScreen} />

@@ -27,9 +27,16 @@ import { EditListingScreen } from '../screens/posting/wizard/EditListingScreen';
 import { PostListingScreen } from '../screens/posting/wizard/PostListingScreen';
 import type { SessionStage } from '../store/slices/session';
 import { HomeTabs } from './HomeTabs';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // iOS 26 starts the back swipe anywhere by default, where it competes with maps and carousels.
+  fullScreenGestureEnabled: false,
+};
 
 interface RootStackProps {
   stage: Exclude<SessionStage, 'starting'>;
@@ -38,7 +45,7 @@ interface RootStackProps {
 
 export function RootStack({ stage, isModerator }: RootStackProps): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
       {stage === 'signed_out' && (
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />

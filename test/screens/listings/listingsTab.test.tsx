@@ -1,24 +1,16 @@
-import { DAY_MS, getCalendarDate, MINUTE_MS, PAGE_SIZE } from '@barsati/domain';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { LISTING_CONFIRMATION_AGE_MS, MINUTE_MS, PAGE_SIZE } from '@barsati/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { RefreshControl } from 'react-native';
 
-import {
-  enterText,
-  pressButton,
-  pressCheckbox,
-  pressRadio,
-  searchLocality,
-} from '../../support/interactions';
+import { seedUser } from '../../../dev/factories/documents';
+import { admin } from '../../support/admin';
+import { enterText, pressButton, searchLocality } from '../../support/interactions';
 import { setNetworkDown, stallNetwork } from '../../support/network';
 import { setUpTestApp } from '../../support/testApp';
+import { expectCardTitles } from './expectCardTitles';
 
 const app = setUpTestApp();
-
-async function expectCardTitles(expectedTitles) {
-  const getTitles = () =>
-    screen.getAllByRole('link').map((card) => card.props.accessibilityLabel.split(',')[0]);
-  await waitFor(() => expect(getTitles()).toEqual(expectedTitles));
-}
 
 async function launchWithStoredListing(title) {
   await app.seedListing({ title });
@@ -37,6 +29,18 @@ describe('results', () => {
     await searchLocality('Koramangala');
 
     await expectCardTitles(['Newer', 'Older']);
+  });
+
+  test("the keyboard's search key selects the first locality", async () => {
+    await app.launchAsNewUser();
+    await pressButton('Search by locality');
+    await enterText('Search localities', 'White');
+
+    fireEvent(screen.getByLabelText('Search localities'), 'submitEditing');
+
+    expect(await screen.findByRole('button', { name: 'Search by locality' })).toHaveTextContent(
+      /Whitefield/,
+    );
   });
 
   test('a searched locality is offered again under Recent searches', async () => {
@@ -103,121 +107,31 @@ describe('results', () => {
   });
 });
 
-describe('filters', () => {
-  async function openFilters() {
-    await app.launchAsNewUser();
-    await pressButton('Filters');
-  }
+test('asks about an overdue listing, and one tap marks it filled', async () => {
+  const owner = await seedUser(admin);
+  const publishedAt = Date.now() - LISTING_CONFIRMATION_AGE_MS - MINUTE_MS;
+  await app.seedListing({ ownerId: owner.id, publishedAt });
+  await app.launch(owner);
 
-  test('the extras switch counts monthly charges in the budget', async () => {
-    await app.seedListing({ title: 'All inclusive', rent: 10_000 });
-    await app.seedListing({
-      title: 'With extras',
-      rent: 9000,
-      extraCharges: [{ type: 'food', amount: 3000, frequency: 'monthly' }],
-    });
-    await openFilters();
+  await pressButton("No, it's filled");
 
-    await enterText('Maximum rent', '10k');
-    fireEvent(screen.getByRole('switch', { name: 'Count monthly extras' }), 'valueChange', true);
-    await pressButton('Apply');
+  expect(await screen.findByText('No places match — widen filters')).toBeOnTheScreen();
+});
 
-    await expectCardTitles(['All inclusive']);
+test('a render error shows Try again, and leaves the tab bar usable', async () => {
+  const errorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const findCitySpy = jest.spyOn(app.device.geocoder, 'findCity').mockImplementation(() => {
+    throw new Error('findCity failed');
   });
+  await app.launch(await seedUser(admin));
+  await screen.findByText("We couldn't load this");
+  expect(screen.getByRole('tab', { name: 'Me' })).toBeOnTheScreen();
 
-  test('the women-only switch leaves out listings that are open to anyone', async () => {
-    await app.seedListing({ title: 'For women', preferredGender: 'female' });
-    await app.seedListing({ title: 'For anyone' });
-    await openFilters();
+  findCitySpy.mockRestore();
+  errorSpy.mockRestore();
+  await pressButton('Try again');
 
-    await pressRadio('Women');
-    fireEvent(screen.getByRole('switch', { name: 'Women only' }), 'valueChange', true);
-    await pressButton('Apply');
-
-    await expectCardTitles(['For women']);
-  });
-
-  test('the available-by date leaves out later listings', async () => {
-    await app.seedListing({
-      title: 'Soon',
-      availableFrom: getCalendarDate(Date.now() + 2 * DAY_MS),
-    });
-    await app.seedListing({
-      title: 'Later',
-      availableFrom: getCalendarDate(Date.now() + 30 * DAY_MS),
-    });
-    await openFilters();
-
-    await pressButton('Available by');
-    fireEvent(
-      await screen.findByLabelText('Date picker'),
-      'valueChange',
-      {},
-      new Date(Date.now() + 5 * DAY_MS),
-    );
-    await pressButton('Done');
-    await pressButton('Apply');
-
-    await expectCardTitles(['Soon']);
-  });
-
-  test('a radius that the user set survives a change of locality', async () => {
-    await openFilters();
-    fireEvent(await screen.findByLabelText('Distance'), 'valueChange', 12);
-    await pressButton('Apply');
-
-    await searchLocality('Koramangala');
-
-    expect(await screen.findByRole('button', { name: 'Search by locality' })).toHaveTextContent(
-      /Koramangala· 12 km/,
-    );
-  });
-
-  test('a minimum above the maximum is explained', async () => {
-    await openFilters();
-
-    await enterText('Minimum rent', '20000');
-    await enterText('Maximum rent', '10000');
-    await pressButton('Apply');
-
-    expect(await screen.findByText('Maximum must be at least the minimum')).toBeOnTheScreen();
-  });
-
-  test('lowering the minimum clears the error of the maximum', async () => {
-    await openFilters();
-    await enterText('Minimum rent', '20000');
-    await enterText('Maximum rent', '10000');
-    await pressButton('Apply');
-    await screen.findByRole('alert');
-
-    await enterText('Minimum rent', '5000');
-
-    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
-  });
-
-  test('Reset clears the applied filters', async () => {
-    await app.seedListing({ title: 'A room' });
-    await openFilters();
-    await pressCheckbox('Flat');
-    await pressButton('Apply');
-    await screen.findByText('No places match — widen filters');
-
-    await pressButton('Filters');
-    await pressButton('Reset');
-    await pressButton('Close');
-
-    await expectCardTitles(['A room']);
-  });
-
-  test('closing the sheet drops choices that were not applied', async () => {
-    await openFilters();
-    await pressCheckbox('Flat');
-
-    await pressButton('Close');
-    await pressButton('Filters');
-
-    expect(await screen.findByRole('checkbox', { name: 'Flat' })).not.toBeChecked();
-  });
+  expect(await screen.findByText(/^Hi, /)).toBeOnTheScreen();
 });
 
 describe('without a network', () => {
@@ -229,6 +143,27 @@ describe('without a network', () => {
 
     expect(await screen.findByText('Stored room')).toBeOnTheScreen();
     expect(screen.getByText('Offline')).toBeOnTheScreen();
+  });
+
+  test('a failed refresh shows the Offline banner, although the phone reports a connection', async () => {
+    await launchWithStoredListing('Stored room');
+    setNetworkDown(true);
+
+    await app.restart();
+
+    expect(await screen.findByText('Offline')).toBeOnTheScreen();
+    expect(screen.getByText('Stored room')).toBeOnTheScreen();
+  });
+
+  test('a photo that failed to load is requested again after a reconnection', async () => {
+    await launchWithStoredListing('Stored room');
+    app.setOffline(true);
+    fireEvent(screen.UNSAFE_getByType(Image), 'error');
+    expect(screen.getByLabelText('Photo unavailable')).toBeOnTheScreen();
+
+    app.setOffline(false);
+
+    expect(screen.queryByLabelText('Photo unavailable')).not.toBeOnTheScreen();
   });
 
   test('stored cards render before any network reply', async () => {

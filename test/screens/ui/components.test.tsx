@@ -149,6 +149,21 @@ describe('Sheet', () => {
     expect(screen.getByText('Another screen')).toBeOnTheScreen();
   });
 
+  test('shows Try again after a render error in its content', () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    function FailingContent(): never {
+      throw new Error('FailingContent failed to render');
+    }
+
+    renderComponent(
+      <Sheet isOpen title="Options" onClose={jest.fn()}>
+        <FailingContent />
+      </Sheet>,
+    );
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
   test('keeps a text field controlled by state outside it', async () => {
     await openMenu();
 

@@ -42,6 +42,10 @@ function LocalitySearch({ cityName, onSelect, onClose }: LocalitySheetProps): Re
     onClose();
   }
 
+  function selectFirstResult(): void {
+    if (query !== '' && results[0] !== undefined) selectLocality(results[0]);
+  }
+
   function renderRow(locality: Locality, icon: IconName): ReactElement {
     const { name, city } = locality;
     return (
@@ -60,9 +64,10 @@ function LocalitySearch({ cityName, onSelect, onClose }: LocalitySheetProps): Re
     <>
       <SearchInput
         label="Search localities"
-        placeholder="Locality, college, tech park or city"
+        placeholder="Locality, landmark or city"
         value={typedQuery}
         onChangeText={setTypedQuery}
+        onSubmitEditing={selectFirstResult}
       />
       {query === '' && recentLocalities.length > 0 && (
         <View>

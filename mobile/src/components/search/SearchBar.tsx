@@ -36,14 +36,14 @@ export function SearchBar({ variant, onOpenFilters }: SearchBarProps): ReactElem
         label="Search by locality"
         aria-valuetext={center.name}
         onPress={() => setIsLocalitySheetOpen(true)}
-        className={`min-h-13 flex-1 flex-row items-center gap-2 px-3.5 ${fieldClass}`}
+        className={`min-h-13 flex-1 flex-row items-center gap-1.5 pl-3.5 pr-2.5 ${fieldClass}`}
       >
         <Icon name="search-outline" color="muted" />
         <Text variant="label" numberOfLines={1} className="shrink">
           {center.name}
         </Text>
         {variant === 'list' && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} className="shrink-0">
             · {radiusKm} km
           </Text>
         )}

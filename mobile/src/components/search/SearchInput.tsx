@@ -7,6 +7,7 @@ interface SearchInputProps {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
+  onSubmitEditing: () => void;
 }
 
 export function SearchInput(props: SearchInputProps): ReactElement {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useIsOffline } from '../../hooks/device';
-import type { QueryError } from '../../text/failureMessages';
+import { FAILURE_MESSAGES, hasFailureReason, type QueryError } from '../../text/failureMessages';
+import { Banner } from '../ui';
 import { FailureBanner } from './FailureBanner';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -20,11 +21,19 @@ export function StaleContentBanner({
 }: StaleContentBannerProps): ReactElement {
   const isOffline = useIsOffline();
   if (isOffline) return <OfflineBanner message={offlineMessage} className={className} />;
-  return (
-    <FailureBanner
-      error={query.isFetching ? undefined : query.error}
-      action={{ label: 'Try again', onPress: query.refetch }}
-      className={className}
-    />
-  );
+
+  const error = query.isFetching ? undefined : query.error;
+  const bannerProps = { action: { label: 'Try again', onPress: query.refetch }, className };
+  // A connection that carries no traffic is reported as online, so only a failed request reveals it.
+  if (hasFailureReason(error, 'network')) {
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        title="Offline"
+        message={FAILURE_MESSAGES.network}
+        {...bannerProps}
+      />
+    );
+  }
+  return <FailureBanner error={error} {...bannerProps} />;
 }

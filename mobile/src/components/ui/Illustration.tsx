@@ -95,7 +95,13 @@ const DRAWINGS = {
 
 export type IllustrationName = keyof typeof DRAWINGS;
 
-export function Illustration({ name }: { name: IllustrationName }): ReactElement {
+export function Illustration({
+  name,
+  size,
+}: {
+  name: IllustrationName;
+  size: number;
+}): ReactElement {
   const colors = useThemeColors();
   const palette = {
     primary: colors.primary,
@@ -105,7 +111,7 @@ export function Illustration({ name }: { name: IllustrationName }): ReactElement
   };
   return (
     <View aria-hidden>
-      <Svg width={160} height={160} viewBox="0 0 160 160">
+      <Svg width={size} height={size} viewBox="0 0 160 160">
         <Circle cx={80} cy={80} r={78} fill={colors['primary-soft']} />
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           {DRAWINGS[name](palette)}

@@ -35,6 +35,8 @@ interface PhotoProps {
   label?: string;
   /** A smaller, already cached size to show while `uri` loads. */
   placeholderUri?: string;
+  /** A photo that failed to load is requested again when this value changes. */
+  retryKey?: string;
   contentFit?: 'cover' | 'contain';
   /** Sets the size and radius, such as `aspect-[7/4] rounded-photo`. */
   className?: string;
@@ -46,18 +48,20 @@ export function Photo({
   uri,
   label,
   placeholderUri,
+  retryKey = '',
   contentFit = 'cover',
   className = '',
   children,
 }: PhotoProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  // Holds the URI and not a boolean, because FlashList reuses this state for other rows.
-  const [failedUri, setFailedUri] = useState<string>();
+  const requestKey = `${uri}#${retryKey}`;
+  // Holds the key and not a boolean, because FlashList reuses this state for other rows.
+  const [failedRequestKey, setFailedRequestKey] = useState<string>();
   const backgroundClass = contentFit === 'cover' ? 'bg-fill' : 'bg-transparent';
 
   return (
     <View className={`overflow-hidden ${backgroundClass} ${className}`}>
-      {uri && uri !== failedUri ? (
+      {uri && requestKey !== failedRequestKey ? (
         <Image
           source={{ uri }}
           recyclingKey={uri}
@@ -68,7 +72,7 @@ export function Photo({
           transition={isMotionReduced ? 0 : FADE_DURATION_MS}
           accessible={label !== undefined}
           accessibilityLabel={label ?? ''}
-          onError={() => setFailedUri(uri)}
+          onError={() => setFailedRequestKey(requestKey)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

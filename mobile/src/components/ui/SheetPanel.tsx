@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import {
   type SheetContent,
   type SheetPresentation,
 } from './sheetContext';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const ANIMATION_CONFIG = {
@@ -42,7 +43,7 @@ export function SheetPanel({
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
 
-  const naturalHeight = headerHeight + contentHeight + (footer ? footerHeight : insets.bottom);
+  const naturalHeight = headerHeight + contentHeight + (footer ? footerHeight : 0);
   // A snap point must be positive, and naturalHeight can be 0 before layout.
   const snapPoint = isFullHeight || naturalHeight > maxHeight ? '100%' : Math.max(naturalHeight, 1);
   const snapPoints = useMemo(() => [snapPoint], [snapPoint]);
@@ -120,19 +121,13 @@ export function SheetPanel({
                 <IconButton icon="close" label="Close" onPress={onClose} />
               </View>
             </View>
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                className="gap-4 px-4 pb-5 pt-2"
-                onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
-              >
-                {children}
-              </View>
-            </BottomSheetScrollView>
-            {footer ? (
-              <Footer onHeightChange={setFooterHeight}>{footer}</Footer>
-            ) : (
-              <View style={{ height: insets.bottom }} />
-            )}
+            <SheetScrollView
+              bottomInset={footer ? 0 : insets.bottom}
+              onContentHeightChange={setContentHeight}
+            >
+              {children}
+            </SheetScrollView>
+            {footer ? <Footer onHeightChange={setFooterHeight}>{footer}</Footer> : null}
           </View>
         </IsInsideSheetContext>
       </BottomSheet>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Chip } from './Chip';
+import { ChipGroup } from './ChipGroup';
 import type { ChoiceGroupProps } from './choiceOption';
-import { Field } from './Field';
 
 interface SingleChoiceChipsProps<Value extends string | number> extends ChoiceGroupProps<Value> {
   value: Value | null | undefined;
@@ -13,14 +12,11 @@ interface SingleChoiceChipsProps<Value extends string | number> extends ChoiceGr
 }
 
 export function SingleChoiceChips<Value extends string | number>({
-  label,
-  isLabelHidden,
   options,
   value,
   onChange,
   onClear,
-  hint,
-  error,
+  ...groupProps
 }: SingleChoiceChipsProps<Value>): ReactElement {
   function selectValue(pressedValue: Value): void {
     if (pressedValue === value) onClear?.(null);
@@ -28,23 +24,17 @@ export function SingleChoiceChips<Value extends string | number>({
   }
 
   return (
-    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
-      <View
-        role="radiogroup"
-        aria-label={label}
-        className="-my-[3px] flex-row flex-wrap gap-x-2 gap-y-0.5"
-      >
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            role="radio"
-            label={option.label}
-            icon={option.icon}
-            isSelected={option.value === value}
-            onPress={() => selectValue(option.value)}
-          />
-        ))}
-      </View>
-    </Field>
+    <ChipGroup role="radiogroup" {...groupProps}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => selectValue(option.value)}
+        />
+      ))}
+    </ChipGroup>
   );
 }

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ThemeProvider } from '../../theme';
+import { ErrorBoundary } from './ErrorBoundary';
 import { SheetProvider } from './SheetProvider';
 import { ToastProvider } from './ToastProvider';
 
@@ -13,7 +14,10 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
       <KeyboardProvider>
         <ThemeProvider>
           <ToastProvider>
-            <SheetProvider>{children}</SheetProvider>
+            {/* Sheets render outside the boundaries of their screens. */}
+            <ErrorBoundary>
+              <SheetProvider>{children}</SheetProvider>
+            </ErrorBoundary>
           </ToastProvider>
         </ThemeProvider>
       </KeyboardProvider>

@@ -10,6 +10,7 @@ export { CountBadge } from './CountBadge';
 export { DateField } from './DateField';
 export { DetailRow } from './DetailRow';
 export { EmptyState } from './EmptyState';
+export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';
 export { Field } from './Field';
 export { FieldError } from './FieldError';

@@ -8,8 +8,12 @@ import { useServices } from '../../context/ServicesContext';
 function CitySearch({ onSelect }: { onSelect: (cityName: string) => void }): ReactElement {
   const { geocoder } = useServices();
   const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery);
+  const query = useDeferredValue(typedQuery).trim();
   const cities = useMemo(() => geocoder.searchCities(query), [geocoder, query]);
+
+  function selectFirstCity(): void {
+    if (query !== '' && cities[0] !== undefined) onSelect(cities[0].name);
+  }
 
   return (
     <>
@@ -18,6 +22,7 @@ function CitySearch({ onSelect }: { onSelect: (cityName: string) => void }): Rea
         placeholder="City or town"
         value={typedQuery}
         onChangeText={setTypedQuery}
+        onSubmitEditing={selectFirstCity}
       />
       <View>
         {cities.map(({ name, state }) => (

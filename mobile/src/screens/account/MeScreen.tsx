@@ -40,6 +40,11 @@ export function MeScreen(): ReactElement {
   return (
     <Screen header={backdrop} isScrollable className="gap-3">
       <LightStatusBar />
+      {/* Covers the fixed gradient as the content scrolls. */}
+      <View
+        className="absolute inset-x-0 bottom-0 bg-background"
+        style={{ top: GRADIENT_HEIGHT }}
+      />
       <Text
         role="heading"
         variant="display"

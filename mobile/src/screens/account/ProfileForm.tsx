@@ -21,6 +21,7 @@ import { useSaveProfileMutation } from '../../hooks/profiles';
 import { useSearchActions } from '../../hooks/searchCriteria';
 import { useOwnProfile, useSettings } from '../../hooks/session';
 import { buildOptions, GENDER_LABELS, OCCUPATION_LABELS } from '../../text/labels';
+import { playLightHaptic } from '../../services/haptics';
 import { CityField } from './CityField';
 import { ProfilePhotoField } from './ProfilePhotoField';
 
@@ -66,7 +67,9 @@ export function ProfileForm({ header, onSaved }: ProfileFormProps): ReactElement
 
   async function submitProfile(input: ProfileInput): Promise<void> {
     const result = await saveProfile(input);
-    if (!result.error && input.city !== city) setCenter(null);
+    if (result.error) return;
+    playLightHaptic();
+    if (input.city !== city) setCenter(null);
   }
 
   const footer = (

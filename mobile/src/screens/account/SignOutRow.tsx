@@ -18,6 +18,7 @@ export function SignOutRow(): ReactElement {
       <MenuRow
         icon="log-out-outline"
         label="Sign out"
+        hasChevron={false}
         onPress={unsavedItems.length > 0 ? () => setIsConfirming(true) : signOut}
       />
       <ConfirmationSheet

@@ -88,7 +88,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
               role="link"
               label="Privacy"
               onPress={() => navigation.navigate('Privacy')}
-              className="-mt-2 justify-center"
+              className="-mt-2 justify-center pb-3 pt-2"
             >
               <Text variant="caption" color="muted" className="text-center">
                 Nobody else sees your number or email.{' '}

@@ -1,4 +1,4 @@
-import type { Listing } from '@barsati/domain';
+import { getCalendarDate, type Listing } from '@barsati/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -11,23 +11,31 @@ import { SaveSearchButton } from '../../components/search/SaveSearchButton';
 import { SearchBar } from '../../components/search/SearchBar';
 import { LoadingState } from '../../components/states/LoadingState';
 import { PagingFooter } from '../../components/states/PagingFooter';
+import { StaleContentBanner } from '../../components/states/StaleContentBanner';
 import { Card, EmptyState, Screen, Text, useTabBarInset } from '../../components/ui';
 import { useListingResults } from '../../hooks/listingResults';
 import { usePullToRefresh } from '../../hooks/paging';
 import { useCurrentSearch } from '../../hooks/searchCriteria';
+import { formatShortDate, formatTime } from '../../text/formats';
 import { GreetingCard } from './GreetingCard';
 import { NoMatches } from './NoMatches';
 import { OverdueListingPrompt } from './OverdueListingPrompt';
 import { QuickFilters } from './QuickFilters';
-import { ResultsBanner } from './ResultsBanner';
 
 /** The scroll offset at which the greeting card's search bar reaches the top edge. */
 const SEARCH_BAR_OFFSET = 68;
 
+function describeCachedResults(fetchedAt: number): string {
+  const fetchDate = getCalendarDate(fetchedAt);
+  return fetchDate === getCalendarDate(Date.now())
+    ? `Showing places saved at ${formatTime(fetchedAt)}`
+    : `Showing places saved on ${formatShortDate(fetchDate)}`;
+}
+
 export function ListingsScreen(): ReactElement {
   const search = useCurrentSearch();
   const results = useListingResults(search);
-  const { listings, paging } = results;
+  const { listings, fetchedAt, paging } = results;
   const pullToRefresh = usePullToRefresh(results.refetch);
   const tabBarInset = useTabBarInset();
   const [areFiltersOpen, setAreFiltersOpen] = useState(false);
@@ -44,7 +52,9 @@ export function ListingsScreen(): ReactElement {
     <View className="gap-2 py-2">
       <GreetingCard cityName={search.center.city}>{searchBar}</GreetingCard>
       <QuickFilters filters={search.filters} onOpenFilters={openFilters} />
-      <ResultsBanner results={results} />
+      {fetchedAt !== undefined && (
+        <StaleContentBanner query={results} offlineMessage={describeCachedResults(fetchedAt)} />
+      )}
       <OverdueListingPrompt />
       {listings !== undefined && listings.length > 0 && (
         <View className="-my-2 min-h-11 flex-row items-center justify-between pl-1">
