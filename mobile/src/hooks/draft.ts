@@ -11,7 +11,6 @@ import { useStore } from 'react-redux';
 
 import { listingEndpoints } from '../store/endpoints/listings';
 import type { RootState } from '../store/rootReducer';
-import { flushDraft } from '../store/sagas/posting/draftStorage';
 import {
   draftChanged,
   draftRemoved,
@@ -29,6 +28,13 @@ import { useAppDispatch, useAppSelector } from './store';
 
 function createDraft(values: DraftValues): DraftContent {
   return { listingId: randomUUID(), step: 'basics', values };
+}
+
+/** Moves a past `availableFrom`, which a new listing cannot have, to today. */
+function advancePastDate(values: DraftValues): DraftValues {
+  const today = getCalendarDate(Date.now());
+  const { availableFrom = today } = values;
+  return { ...values, availableFrom: availableFrom < today ? today : availableFrom };
 }
 
 export function useDraft(): Draft | null {
@@ -49,11 +55,10 @@ export function useInitialDraft(): { initialDraft: DraftContent; isResumed: bool
   const store = useStore<RootState>();
   const [result] = useState(() => {
     const draft = selectDraft(store.getState());
-    const today = getCalendarDate(Date.now());
-    return {
-      initialDraft: draft ?? createDraft(createEmptyDraftValues(today)),
-      isResumed: draft !== null,
-    };
+    if (draft !== null)
+      return { initialDraft: { ...draft, values: advancePastDate(draft.values) }, isResumed: true };
+    const emptyValues = createEmptyDraftValues(getCalendarDate(Date.now()));
+    return { initialDraft: createDraft(emptyValues), isResumed: false };
   });
   return result;
 }
@@ -62,7 +67,6 @@ interface DraftActions {
   changeDraft: (content: DraftContent) => void;
   discardDraft: () => void;
   retrySave: () => void;
-  waitForSave: () => Promise<unknown>;
 }
 
 export function useDraftActions(): DraftActions {
@@ -77,7 +81,6 @@ export function useDraftActions(): DraftActions {
       dispatch(draftRemoved(draft));
     },
     retrySave: () => dispatch(draftSaveRetried()),
-    waitForSave: () => dispatch(flushDraft()),
   };
 }
 
@@ -95,10 +98,8 @@ export function useListingDuplication(): ListingDuplication {
   async function duplicateListing(listing: Listing): Promise<boolean> {
     const { data: location, isSuccess } = await fetchLocation(listing.id);
     if (!isSuccess) return false;
-    const today = getCalendarDate(Date.now());
-    const availableFrom = listing.availableFrom < today ? today : listing.availableFrom;
     discardDraft();
-    changeDraft(createDraft({ ...toDraftValues(listing, location), availableFrom }));
+    changeDraft(createDraft(toDraftValues(listing, location)));
     return true;
   }
 

@@ -1,22 +1,27 @@
 import { randomUUID } from 'expo-crypto';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { z } from 'zod';
 
 import { useServices } from '../context/ServicesContext';
 import type { PhotoSource } from '../services/photos/photoService';
 import type { PhotoUpload } from '../services/photos/uploadPhotos';
 import { selectUploads } from '../store/slices/draft';
+import { loadValue, saveValue } from '../store/storage';
 import { useOwnProfile } from './session';
 import { useAppSelector } from './store';
 
 export { useSetProfilePhotoMutation } from '../store/endpoints/profilePhoto';
 
+const LAST_PICKER_ID_KEY = 'lastPhotoPickerId';
+
 export type PickerFailure = `${PhotoSource}_denied` | 'picker_failed' | 'import_failed';
 
 interface PhotoPickerOptions {
+  /** Identifies the destination of the photos across a restart, such as a listing id. */
+  pickerId: string;
   maxCount: number;
   /** Called for each photo once its local file exists. */
   onPhotoAdded: (photoKey: string) => void;
-  onBeforeOpen?: () => Promise<unknown>;
 }
 
 export interface PhotoPicker {
@@ -24,14 +29,13 @@ export interface PhotoPicker {
   importingCount: number;
   failure: PickerFailure | null;
   pickPhotos: (source: PhotoSource) => void;
-  /** Adds the photos of a pick during which Android killed the app. */
-  recoverPendingPhotos: () => void;
 }
 
+/** Android can kill the app during a pick. The next mount with the same `pickerId` adds its photos. */
 export function usePhotoPicker({
+  pickerId,
   maxCount,
   onPhotoAdded,
-  onBeforeOpen,
 }: PhotoPickerOptions): PhotoPicker {
   const { photoService } = useServices();
   const userId = useOwnProfile().id;
@@ -60,7 +64,8 @@ export function usePhotoPicker({
     isPickingRef.current = true;
     setFailure(null);
     try {
-      await onBeforeOpen?.();
+      // AsyncStorage writes in order, so this also waits for a pending save of the draft.
+      await saveValue(userId, LAST_PICKER_ID_KEY, pickerId);
       const result = await photoService.pickPhotos(source, remainingCount);
       if (result !== 'denied') return result;
       setFailure(`${source}_denied`);
@@ -70,15 +75,22 @@ export function usePhotoPicker({
     }
   }
 
+  async function getPendingPhotos(): Promise<string[]> {
+    const lastPickerId = await loadValue(userId, LAST_PICKER_ID_KEY, z.string());
+    return lastPickerId === pickerId ? photoService.getPendingPhotos() : [];
+  }
+
   function addPhotos(urisPromise: Promise<string[]>): void {
     urisPromise.then(importPhotos, () => setFailure('picker_failed'));
   }
+
+  const recoverPendingPhotos = useEffectEvent(() => addPhotos(getPendingPhotos()));
+  useEffect(() => recoverPendingPhotos(), []);
 
   return {
     importingCount,
     failure,
     pickPhotos: (source) => addPhotos(openPicker(source)),
-    recoverPendingPhotos: () => addPhotos(photoService.getPendingPhotos()),
   };
 }
 

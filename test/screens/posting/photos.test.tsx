@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import { getUploadRef } from '../../../functions/src/photos/uploads';
 import { admin } from '../../support/admin';
 import { connectAs } from '../../support/clients';
-import { enterText, openMeRow, pressButton } from '../../support/interactions';
+import { openMeRow, pressButton } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
 import { addPhotos, fillWizard, getPhotoCount, publishDraft } from '../../support/wizard';
 
@@ -40,34 +40,59 @@ test('keeps 10 photos when the picker returns more', async () => {
   expect(screen.queryByRole('button', { name: 'Gallery' })).not.toBeOnTheScreen();
 });
 
-test('a denied camera links to Settings and leaves the gallery usable', async () => {
-  await app.launchAsNewUser();
-  await fillWizard(app);
-  app.device.photoService.denySource('camera');
+test.each([
+  { source: 'camera', deniedLabel: 'Camera', otherLabel: 'Gallery' },
+  { source: 'gallery', deniedLabel: 'Gallery', otherLabel: 'Camera' },
+] as const)(
+  'a denied $source links to Settings and leaves $otherLabel usable',
+  async ({ source, deniedLabel, otherLabel }) => {
+    await app.launchAsNewUser();
+    await fillWizard(app);
+    app.device.photoService.denySource(source);
+    jest.mocked(Linking.openSettings).mockClear();
 
-  await pressButton('Camera');
-  await pressButton('Open Settings');
+    await pressButton(deniedLabel);
+    await pressButton('Open Settings');
 
-  expect(Linking.openSettings).toHaveBeenCalled();
-  await addPhotos(app, ['living-1']);
-});
+    expect(Linking.openSettings).toHaveBeenCalled();
+    await addPhotos(app, ['living-1'], otherLabel);
+  },
+);
 
-test('restores the draft and the photo when the app is killed behind the camera', async () => {
-  await app.launchAsNewUser();
-  const { photoService } = app.device;
-  await fillWizard(app);
-  const pickSpy = jest.spyOn(photoService, 'pickPhotos').mockReturnValue(new Promise(() => {}));
-  await enterText('Title', 'Typed before the camera');
-  await pressButton('Camera');
-  await waitFor(() => expect(pickSpy).toHaveBeenCalled());
+describe('when Android kills the app behind the camera', () => {
+  async function restartDuringPick(buttonName: string) {
+    const { photoService } = app.device;
+    const pickSpy = jest.spyOn(photoService, 'pickPhotos').mockReturnValue(new Promise(() => {}));
+    await pressButton(buttonName);
+    await waitFor(() => expect(pickSpy).toHaveBeenCalled());
+    photoService.setPendingSamples(['living-1']);
+    await app.restart();
+  }
 
-  photoService.setPendingSamples(['living-1']);
-  await app.restart();
-  await pressButton('Post a listing');
+  test('the wizard restores the draft and the photo', async () => {
+    await app.launchAsNewUser();
+    await fillWizard(app, { title: 'Typed before the camera' });
 
-  await waitFor(() => expect(getPhotoCount()).toBe(2));
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Typed before the camera');
-  await publishDraft();
+    await restartDuringPick('Camera');
+    await pressButton('Post a listing');
+
+    await waitFor(() => expect(getPhotoCount()).toBe(2));
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Typed before the camera');
+    await publishDraft();
+  });
+
+  test('a profile photo goes to the profile, although the wizard opens first', async () => {
+    await app.launchAsNewUser();
+    await openMeRow('Edit Profile');
+    await pressButton('Add photo');
+
+    await restartDuringPick('Take a photo');
+    await pressButton('Post a listing');
+    await pressButton('Close');
+    await openMeRow('Edit Profile');
+
+    expect(await screen.findByRole('button', { name: 'Change photo' })).toBeOnTheScreen();
+  });
 });
 
 test('a tap retries a failed upload, and Publish repeats it after the server has removed it', async () => {

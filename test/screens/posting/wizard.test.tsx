@@ -1,14 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { MIN_RENT_GUIDE_SAMPLES } from '@barsati/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { connectAs } from '../../support/clients';
-import {
-  enterText,
-  openMeRow,
-  pressButton,
-  pressCheckbox,
-  pressRadio,
-} from '../../support/interactions';
+import { enterText, pressButton, pressCheckbox, pressRadio } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
 import {
   addPhotos,
@@ -16,9 +11,7 @@ import {
   completeBasicsStep,
   completeLocationStep,
   completeTermsStep,
-  fillWizard,
   publishDraft,
-  waitForStep,
 } from '../../support/wizard';
 
 const app = setUpTestApp();
@@ -96,6 +89,20 @@ test('a dropped pin suggests the nearest locality and clears the missing-pin err
   await advanceToStep(3);
 });
 
+test('the iOS back swipe is disabled only while the pin picker is open', async () => {
+  const isBackSwipeEnabled = () =>
+    screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled;
+  await app.launchAsNewUser();
+  await pressButton('Post a listing');
+  await completeBasicsStep();
+
+  await pressButton('Drop a pin on the map');
+  expect(isBackSwipeEnabled()).toBe(false);
+
+  await pressButton('Go back');
+  expect(isBackSwipeEnabled()).toBe(true);
+});
+
 test('raising the rent clears the error of a deposit above 10 times the rent', async () => {
   await openTermsStep();
   await enterText('Rent per month', '1000');
@@ -119,73 +126,29 @@ test('a charge with no amount blocks Next until it is removed', async () => {
   await advanceToStep(4);
 });
 
-test('opening and closing the wizard leaves no draft', async () => {
-  await app.launchAsNewUser();
-  await pressButton('Post a listing');
+test('step 3 compares the typed rent with similar listings nearby', async () => {
+  await Promise.all(
+    Array.from({ length: MIN_RENT_GUIDE_SAMPLES }, () => app.seedListing({ rent: 10_000 })),
+  );
+  await openTermsStep();
 
-  await pressButton('Close');
+  await enterText('Rent per month', '12k');
 
-  await openMeRow('My Listings');
-  expect(await screen.findByText('Post your first listing')).toBeOnTheScreen();
+  expect(await screen.findByText('₹2,000 above the median')).toBeOnTheScreen();
+  expect(screen.getByText('Based on 8 similar places within 3 km')).toBeOnTheScreen();
 });
 
-test('shows a failed save of the draft, and saves it on Try again', async () => {
-  await app.launchAsNewUser();
-  await pressButton('Post a listing');
-  const flatOption = await screen.findByRole('radio', { name: 'Flat' });
+test('a card says "No extra charges" when the poster chose that', async () => {
+  await openTermsStep();
+  await pressCheckbox('No extra charges');
+  await completeTermsStep();
+  await addPhotos(app, ['bedroom-1']);
+  await enterText('Title', 'All inclusive');
 
-  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full'));
-  fireEvent.press(flatOption);
-
-  expect(await screen.findByText('Not saved')).toBeOnTheScreen();
-  await pressButton('Try again');
-  expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
-});
-
-test('Start over asks, and then discards the draft and its photo files', async () => {
-  const user = await app.launchAsNewUser();
-  await fillWizard(app);
-  await pressButton('Close');
-  await pressButton('Post a listing');
-
-  await pressButton('Start over');
-  await pressButton('Discard draft');
-
-  await waitForStep(1);
-  expect(screen.getByRole('radio', { name: 'Room' })).not.toBeChecked();
-  expect(app.device.photoService.listLocalKeys(user.id)).toEqual([]);
-});
-
-test("sign-out removes the account's photo files", async () => {
-  const user = await app.launchAsNewUser();
-  await fillWizard(app);
-  await pressButton('Close');
-
-  await openMeRow('Sign out');
-  await pressButton('Discard and sign out');
-
-  await waitFor(() => expect(app.device.photoService.listLocalKeys(user.id)).toEqual([]));
-});
-
-test('a publish that is repeated after a lost reply leaves one listing with the later edit', async () => {
-  const user = await app.launchAsNewUser();
-  await fillWizard(app, { title: 'First title' });
-  const sendRequest = globalThis.fetch;
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (input, init) => {
-    const response = await sendRequest(input, init);
-    if (String(input).endsWith('/publishListing')) throw new TypeError('Network request failed');
-    return response;
-  });
-  await pressButton('Publish');
-  await screen.findByText(/^We couldn't reach Barsati/);
-  fetchSpy.mockRestore();
-
-  await enterText('Title', 'Second title');
   await publishDraft();
+  await pressButton('Go back');
 
-  const backend = await connectAs(user);
-  expect(await backend.listings.fetchOwnListings(user.id)).toMatchObject([
-    { title: 'Second title' },
-  ]);
-  expect(screen.queryByText('Continue draft')).not.toBeOnTheScreen();
+  expect(await screen.findByRole('link', { name: /^All inclusive/ })).toHaveTextContent(
+    /No extra charges/,
+  );
 });

@@ -6,8 +6,8 @@ import { FAILURE_MESSAGES } from '../../text/failureMessages';
 import { Banner } from '../ui';
 
 const MESSAGES: Record<PickerFailure, string> = {
-  camera_denied: 'Camera access is off. Allow it in Settings, or choose from your gallery.',
-  gallery_denied: 'Photo access is off. Allow it in Settings, or use the camera.',
+  camera_denied: 'Camera access is off. You can still use your gallery.',
+  gallery_denied: 'Photo access is off. You can still use the camera.',
   picker_failed: "We couldn't get that photo. Please try again.",
   import_failed: FAILURE_MESSAGES.photo_invalid,
 };

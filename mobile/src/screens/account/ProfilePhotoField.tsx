@@ -31,7 +31,7 @@ export function ProfilePhotoField({ name }: { name: string }): ReactElement {
     });
   }
 
-  const picker = usePhotoPicker({ maxCount: 1, onPhotoAdded: savePhoto });
+  const picker = usePhotoPicker({ pickerId: 'profile', maxCount: 1, onPhotoAdded: savePhoto });
 
   function pickPhoto(source: PhotoSource): void {
     setIsMenuOpen(false);
@@ -44,7 +44,7 @@ export function ProfilePhotoField({ name }: { name: string }): ReactElement {
   }
 
   return (
-    <View className="gap-3">
+    <View className="gap-3 pt-3">
       <View className="flex-row items-center gap-4">
         <View className="overflow-hidden rounded-full">
           <UserAvatar profile={{ name, photoKey }} size={80} />

@@ -3,9 +3,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FailureBanner } from '../../../components/states/FailureBanner';
 import { LoadingState } from '../../../components/states/LoadingState';
-import { OfflineBanner } from '../../../components/states/OfflineBanner';
+import { StaleContentBanner } from '../../../components/states/StaleContentBanner';
 import {
   Button,
   Card,
@@ -15,7 +14,6 @@ import {
   Skeleton,
   Text,
 } from '../../../components/ui';
-import { useIsOffline } from '../../../hooks/device';
 import { useDraft } from '../../../hooks/draft';
 import { useActiveListingCount, useGetOwnListingsQuery } from '../../../hooks/listings';
 import { usePullToRefresh } from '../../../hooks/paging';
@@ -41,10 +39,9 @@ function OwnListingSkeleton(): ReactElement {
 
 export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>): ReactElement {
   const query = useGetOwnListingsQuery();
-  const { data: listings, error, refetch } = query;
+  const { data: listings, refetch } = query;
   const activeCount = useActiveListingCount();
   const draft = useDraft();
-  const isOffline = useIsOffline();
   const pullToRefresh = usePullToRefresh(refetch);
   const openWizard = (): void => navigation.navigate('PostListing');
 
@@ -72,11 +69,10 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>): Rea
 
   const listHeader = (
     <View className="pt-2">
-      {listings && <OfflineBanner message="Connect to change your listings." className="mb-3" />}
-      {listings && !isOffline && (
-        <FailureBanner
-          error={error}
-          action={{ label: 'Try again', onPress: refetch }}
+      {listings && (
+        <StaleContentBanner
+          query={query}
+          offlineMessage="Connect to change your listings."
           className="mb-3"
         />
       )}

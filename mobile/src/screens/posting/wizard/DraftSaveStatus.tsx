@@ -9,7 +9,12 @@ export function DraftSaveLabel(): ReactElement | null {
   const status = useDraftSaveStatus();
   if (status === null) return null;
   return (
-    <Text variant="caption" color={status === 'failed' ? 'danger' : 'muted'}>
+    <Text
+      variant="caption"
+      color={status === 'failed' ? 'danger' : 'muted'}
+      maxFontSizeMultiplier={1.4}
+      className="text-right"
+    >
       {STATUS_LABELS[status]}
     </Text>
   );

@@ -41,7 +41,7 @@ function EditWizard({ listing, location }: EditWizardProps): ReactElement {
         wizard={wizard}
         submission={submission}
         headerStatus={
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4} className="text-right">
             Edit listing
           </Text>
         }
@@ -68,7 +68,10 @@ export function EditListingScreen({ route }: ScreenProps<'EditListing'>): ReactE
       {data === undefined && (
         <LoadingState query={query}>
           <Skeleton className="h-20 rounded-card" />
-          <Skeleton className="h-56 rounded-photo" />
+          <Skeleton className="h-[68px] rounded-photo" />
+          <Skeleton className="h-[68px] rounded-photo" />
+          <Skeleton className="h-[68px] rounded-photo" />
+
           <Skeleton className="h-10 w-2/3 rounded-full" />
         </LoadingState>
       )}

@@ -30,7 +30,7 @@ export function ListingWizard({
 }: ListingWizardProps): ReactElement {
   const { wizard, submission, isSubmitDisabled } = footerProps;
   const { form, step, stepIndex } = wizard;
-  const picker = useListingPhotoPicker(form);
+  const picker = useListingPhotoPicker(listingId, form);
   const [pinPickerStart, setPinPickerStart] = useState<Locality | null>(null);
   useAndroidBackButton(
     stepIndex > 0 && pinPickerStart === null && !submission.isPending,

@@ -1,5 +1,6 @@
 import { coordinatesSchema, type Coordinates, type Locality } from '@barsati/domain';
-import { useRef, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -46,12 +47,19 @@ interface PinPickerProps {
 
 export function PinPicker({ start, onConfirm, onCancel }: PinPickerProps): ReactElement {
   const { geocoder, views } = useServices();
+  const navigation = useNavigation();
   const mapRef = useRef<MapViewHandle>(null);
   const initialRegion = getInitialRegion(start);
   const [region, setRegion] = useState(initialRegion);
   const locality = resolvePinLocality(geocoder, start, region);
   const error = coordinatesSchema.safeParse(region).error?.issues[0]?.message;
   useAndroidBackButton(true, onCancel);
+
+  // On iOS, a drag of the map from its left edge would otherwise close the whole wizard.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
 
   function movePin(point: Coordinates): void {
     const nextRegion = { ...region, ...point };
@@ -61,10 +69,10 @@ export function PinPicker({ start, onConfirm, onCancel }: PinPickerProps): React
 
   const footer = (
     <>
-      <View accessible role="status" className="mb-1 flex-row items-center gap-3">
+      <View accessible role="status" className="flex-row items-center gap-3 pb-3 pt-2">
         <IconTile icon="location-outline" />
         <View className="flex-1">
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={1}>
             {locality.name}
           </Text>
           <Text variant="caption" color="muted">

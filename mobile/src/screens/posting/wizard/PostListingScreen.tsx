@@ -13,6 +13,7 @@ import { DraftSaveFailureBanner, DraftSaveLabel } from './DraftSaveStatus';
 import { ListingWizard } from './ListingWizard';
 import { useDraftAutosave } from './useDraftAutosave';
 import { useListingWizard } from './useListingWizard';
+import { usePendingPublishNotice } from './usePendingPublishNotice';
 import { useSubmissionSuccess } from './useSubmissionSuccess';
 
 interface DraftWizardProps {
@@ -31,6 +32,7 @@ function DraftWizard({ onOpenMyListings, onDiscarded }: DraftWizardProps): React
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   useDraftAutosave(listingId, wizard);
+  usePendingPublishNotice(submission.isPending);
   useSubmissionSuccess(submission, 'Your listing is live', () => {
     onOpenMyListings();
     requestPushPermission();

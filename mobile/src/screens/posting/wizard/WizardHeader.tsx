@@ -18,7 +18,7 @@ export function WizardHeader({ stepIndex, status }: WizardHeaderProps): ReactEle
         <View className="flex-1">
           <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />
         </View>
-        <Text variant="label" aria-live="polite">
+        <Text variant="label" aria-live="polite" maxFontSizeMultiplier={1.4}>
           Step {stepIndex + 1} of {WIZARD_STEPS.length}
         </Text>
         <View className="flex-1 items-end">{status}</View>

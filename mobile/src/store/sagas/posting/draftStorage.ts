@@ -1,8 +1,5 @@
-import { createAsyncThunk } from '@reduxjs/toolkit';
 import { call, delay, put, select, takeLatest, type SagaGenerator } from 'typed-redux-saga';
 
-import type { RequestContext } from '../../endpoints/baseApi';
-import type { RootState } from '../../rootReducer';
 import {
   draftChanged,
   draftRemoved,
@@ -40,10 +37,3 @@ export function* watchDraftChanges(userId: string): SagaGenerator<void> {
     saveDraft(userId),
   );
 }
-
-/** A save that the caller can await, before an action during which the OS can kill the app. */
-export const flushDraft = createAsyncThunk<void, void, { state: RootState; extra: RequestContext }>(
-  'draft/flush',
-  (_argument, { extra, getState }) =>
-    saveValue(extra.getUserId(), storedDraft.key, selectDraft(getState())),
-);

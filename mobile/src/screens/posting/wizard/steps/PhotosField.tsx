@@ -66,19 +66,19 @@ export function PhotosField({ form, picker, submission }: PhotosFieldProps): Rea
         ))}
         {canAddPhotos &&
           SOURCE_BUTTONS.map(({ source, label, icon }) => (
-            <GridCell key={source}>
+            <View key={source} className="w-[33.3%] grow p-1">
               <PressableArea
                 role="button"
                 label={label}
                 onPress={() => picker.pickPhotos(source)}
-                className="flex-1 items-center justify-center gap-1 rounded-button bg-primary-soft"
+                className="min-h-[84px] grow items-center justify-center gap-1 rounded-button bg-primary-soft"
               >
                 <Icon name={icon} color="primary" size={26} />
                 <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={1.5}>
                   {label}
                 </Text>
               </PressableArea>
-            </GridCell>
+            </View>
           ))}
       </View>
       <PickerFailureBanner failure={picker.failure} />
