@@ -68,7 +68,10 @@ export function createPreviewPhotoService(): PhotoService {
   });
 
   return {
-    pickPhotos: (_source, maxCount) => chooseFiles(maxCount),
+    async pickPhotos(source, maxCount) {
+      const { state } = await navigator.permissions.query({ name: 'camera' });
+      return source === 'camera' && state === 'denied' ? 'denied' : chooseFiles(maxCount);
+    },
     getPendingPhotos: () => Promise.resolve([]),
     async importPhoto(sourceUri, photoKey) {
       const cache = await cachePromise;

@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { readSentCode } from '../../support/sentRecords';
 import { test } from '../support/phone';
+import { stallRequests } from '../support/requests';
+import { choosePhotos } from '../support/wizard';
+
+const buildEmailAddress = () => `ananya.${randomUUID().slice(0, 6)}@example.com`;
 
 test('sign-in and Profile Setup', async ({ page, phone }) => {
-  const emailAddress = `ananya.${randomUUID().slice(0, 6)}@example.com`;
+  const emailAddress = buildEmailAddress();
   await page.goto('/');
   await phone.waitForText('Sign in or sign up');
   await phone.saveScreenshot('welcome');
@@ -33,7 +37,38 @@ test('sign-in and Profile Setup', async ({ page, phone }) => {
   await phone.saveScreenshot('profile-city');
 });
 
-test('Me and Edit Profile', async ({ phone }) => {
+test('sign-in on a bad connection', async ({ page, phone }) => {
+  const emailAddress = buildEmailAddress();
+  await page.goto('/');
+  await phone.enterText('Phone number or email', emailAddress);
+  await phone.setOffline(true);
+  await phone.saveScreenshot('welcome-offline');
+  await phone.setOffline(false);
+
+  const failCodeRequests = await stallRequests(page, '**/requestCode');
+  await phone.press('Send code');
+  await phone.saveScreenshot('welcome-busy');
+  failCodeRequests();
+  await phone.waitForText("We couldn't reach Barsati");
+  await phone.saveScreenshot('welcome-error');
+  await page.unroute('**/requestCode');
+
+  await phone.requestCode(emailAddress);
+  const failVerifications = await stallRequests(page, '**/verifyCode');
+  await phone.enterText('6-digit code', readSentCode(emailAddress));
+  await phone.saveScreenshot('code-entry-busy');
+  failVerifications();
+  await phone.waitForText("We couldn't reach Barsati");
+  await phone.saveScreenshot('code-entry-error');
+  await page.unroute('**/verifyCode');
+
+  await stallRequests(page, '**/Listen/**');
+  await phone.press('Verify');
+  await phone.waitForText('Signing you in');
+  await phone.saveScreenshot('signing-in');
+});
+
+test('Me and Edit Profile', async ({ page, phone }) => {
   await phone.signInAsNewUser({ lifestyleTags: ['veg', 'early_sleeper', 'non_smoker'] });
   await phone.openTab('Me');
   await phone.waitForText('0 of 5');
@@ -43,6 +78,7 @@ test('Me and Edit Profile', async ({ phone }) => {
   await phone.saveScreenshot('me-scrolled');
 
   await phone.press('Edit Profile');
+  await phone.saveScreenshot('profile-edit');
   await phone.enterText(
     'Bio (optional)',
     'मैं एक डिज़ाइनर हूँ। Quiet on weekdays, and I cook on Sundays.',
@@ -52,4 +88,29 @@ test('Me and Edit Profile', async ({ phone }) => {
 
   await phone.press('Go back');
   await phone.saveScreenshot('profile-edit-discard');
+});
+
+test('the profile photo, and a failed save of the profile', async ({ page, phone }) => {
+  await phone.signInAsNewUser();
+  await phone.openTab('Me');
+  await phone.press('Edit Profile');
+  // Granting an empty list denies every permission.
+  await page.context().grantPermissions([]);
+  await phone.press('Add photo');
+  await phone.press('Take a photo');
+  await phone.waitForText('Camera access is off');
+  await phone.saveScreenshot('profile-photo-denied');
+
+  await phone.press('Add photo');
+  await choosePhotos(phone, ['study-3'], 'Choose from gallery');
+  await phone.waitForText('Photo saved');
+  await phone.press('Change photo');
+  await phone.saveScreenshot('profile-photo');
+  await phone.press('Close');
+
+  await stallRequests(page, '**/Write/**');
+  await phone.press('Save');
+  await phone.saveScreenshot('profile-edit-busy');
+  await phone.waitForText("We couldn't reach Barsati");
+  await phone.saveScreenshot('profile-edit-error');
 });

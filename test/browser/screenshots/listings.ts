@@ -4,6 +4,7 @@ import { seedListing } from '../../../dev/factories/documents';
 import { buildStableId } from '../../../dev/factories/values';
 import { admin } from '../../support/admin';
 import { test } from '../support/phone';
+import { stallRequests } from '../support/requests';
 
 test('Listings, locality search and filters', async ({ page, phone }) => {
   await phone.signInAsNewUser();
@@ -39,7 +40,7 @@ test('Listings, locality search and filters', async ({ page, phone }) => {
   await phone.waitForText('No places match');
   await phone.saveScreenshot('listings-empty');
 
-  await page.route('**/Listen/**', () => {});
+  await stallRequests(page, '**/Listen/**');
   await phone.press('Search within 10 km');
   await phone.saveScreenshot('listings-loading');
   await phone.waitForText('Try again');

@@ -2,12 +2,15 @@ import { DAY_MS, MAX_TITLE_LENGTH } from '@barsati/domain';
 
 import { seedListing, seedUser } from '../../../dev/factories/documents';
 import { seedPhotos } from '../../../dev/factories/photos';
+import { buildStableId } from '../../../dev/factories/values';
 import { admin } from '../../support/admin';
 import { test } from '../support/phone';
+import { stallRequests } from '../support/requests';
 import {
   advanceToStep,
   chooseBasics,
   choosePhotos,
+  fillWizard,
   publishDraft,
   searchAddress,
   waitForPhotoCount,
@@ -22,14 +25,14 @@ const LONGEST_TITLE =
   );
 
 /** The ids are fixed, so that each run replaces the listings of the previous one. */
-async function seedOwnListings(ownerId: string, firstIndex: number, listings: object[]) {
+async function seedOwnListings(ownerId: string, listings: object[]) {
   const sampleNames = ['bedroom-2', 'twin-1', 'living-2', 'bedroom-3', 'study-1'];
   const photoKeys = await seedPhotos(admin, ownerId, sampleNames);
-  const workerDigit = test.info().parallelIndex % 10;
+  const { project, title } = test.info();
   for (const [index, overrides] of listings.entries()) {
     await seedListing(admin, {
       ...LOCATION,
-      id: `90571000-0000-4000-8000-0000000000${workerDigit}${firstIndex + index}`,
+      id: buildStableId(`${project.name}/${title}/${index}`),
       ownerId,
       photos: [photoKeys[index]],
       createdAt: Date.now() - index * DAY_MS,
@@ -37,6 +40,31 @@ async function seedOwnListings(ownerId: string, firstIndex: number, listings: ob
     });
   }
 }
+
+test('steps 3 and 4 of a typical listing', async ({ page, phone }) => {
+  await phone.signInAsNewUser();
+  await fillWizard(phone, { rent: '14,500' });
+  await phone.enterText('Description (optional)', 'East-facing room with its own bathroom.');
+  await phone.waitForText('Draft saved');
+  await phone.scrollToText('Show the place');
+  await phone.saveScreenshot('post-4');
+  // Granting an empty list denies every permission.
+  await page.context().grantPermissions([]);
+  await phone.press('Camera');
+  await phone.scrollToText('Camera access is off');
+  await phone.saveScreenshot('post-4-denied');
+
+  await phone.press('Back');
+  await phone.enterText('Deposit', '30,000');
+  await phone.waitForText('Draft saved');
+  await phone.waitForText('Rents nearby');
+  await phone.saveScreenshot('post-3');
+
+  await phone.press('Close');
+  await phone.openTab('Me');
+  await phone.press('Sign out');
+  await phone.saveScreenshot('me-sign-out');
+});
 
 test('the wizard', async ({ page, phone }) => {
   await phone.signInAsNewUser({ city: CITY });
@@ -80,7 +108,7 @@ test('the wizard', async ({ page, phone }) => {
   await choosePhotos(phone, ['bedroom-1', 'living-1', 'kitchen-1', 'study-2']);
   await waitForPhotoCount(phone, 4);
   await phone.enterText('Title', LONGEST_TITLE);
-  await phone.saveScreenshot('post-4');
+  await phone.saveScreenshot('post-4-longest-text');
   await phone.press('Photo 3');
   await phone.saveScreenshot('post-4-photo-menu');
   await phone.press('Move earlier');
@@ -88,9 +116,7 @@ test('the wizard', async ({ page, phone }) => {
   await phone.saveScreenshot('post-4-offline');
   await phone.setOffline(false);
 
-  let failUploads = () => {};
-  const failurePromise = new Promise<void>((resolve) => (failUploads = resolve));
-  await page.route('**/uploadPhoto/**', (route) => failurePromise.then(() => route.abort()));
+  const failUploads = await stallRequests(page, '**/uploadPhoto/**');
   await phone.press('Publish');
   await phone.saveScreenshot('post-4-uploading');
   failUploads();
@@ -117,12 +143,13 @@ test('the wizard', async ({ page, phone }) => {
   await phone.saveScreenshot('my-listings-delete');
   await phone.press('Delete listing');
   await phone.waitForText('Post your first listing');
+  await phone.getText('Listing deleted').waitFor({ state: 'hidden' });
   await phone.saveScreenshot('my-listings-empty');
 });
 
 test('My Listings in each status', async ({ phone }) => {
   const owner = await seedUser(admin, { city: CITY });
-  await seedOwnListings(owner.id, 0, [
+  await seedOwnListings(owner.id, [
     { confirmedAt: Date.now() - 15 * DAY_MS },
     { title: 'Twin-sharing PG with meals', status: 'expired', occupancy: 'shared', rent: 6500 },
     { title: '2 BHK near the market', status: 'filled', rent: 22_000 },
@@ -147,21 +174,47 @@ test('My Listings in each status', async ({ phone }) => {
   await phone.scrollToText('2 BHK near the market');
   await phone.scrollToText('This post is hidden');
   await phone.saveScreenshot('my-listings-hidden');
+  await phone.press('Mark filled');
+  await phone.waitForText('0 of 5 active');
+  await phone.saveScreenshot('my-listings-filled');
 });
 
-test('the listing limit and the profile photo', async ({ phone }) => {
+test('a render error in the wizard', async ({ page, phone }) => {
+  await phone.signInAsNewUser({ city: CITY });
+  // The wizard creates the id of its draft during its first render.
+  await page.evaluate(() => Object.assign(crypto, { randomUUID: undefined }));
+  await phone.press('Post a listing');
+  await phone.waitForText('Something went wrong in the app.');
+  await phone.saveScreenshot('render-error');
+});
+
+test('the listing limit', async ({ phone }) => {
   const owner = await seedUser(admin, { city: CITY });
-  await seedOwnListings(owner.id, 5, [{}, {}, {}, {}, {}]);
+  await seedOwnListings(owner.id, [{}, {}, {}, {}, {}]);
   await phone.signIn(owner.email);
   await phone.press('Post a listing');
   await phone.waitForText('at most 5 active listings');
   await phone.saveScreenshot('post-limit');
-  await phone.press('Close');
+});
 
+test('Edit and My Listings on a bad connection', async ({ page, phone }) => {
+  const owner = await seedUser(admin, { city: CITY });
+  await seedOwnListings(owner.id, [{}]);
+  await phone.signIn(owner.email);
   await phone.openTab('Me');
-  await phone.press('Edit Profile');
-  await phone.press('Add photo');
-  await choosePhotos(phone, ['study-3'], 'Choose from gallery');
-  await phone.press('Change photo');
-  await phone.saveScreenshot('profile-photo');
+  await phone.press('My Listings');
+  await phone.waitForText('1 of 5 active');
+
+  await stallRequests(page, '**/Listen/**');
+  await phone.press('Edit');
+  await phone.saveScreenshot('edit-listing-loading');
+  await phone.waitForText("We couldn't load this");
+  await phone.saveScreenshot('edit-listing-error');
+
+  await page.reload();
+  await phone.openTab('Me');
+  await phone.press('My Listings');
+  await phone.saveScreenshot('my-listings-loading');
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await phone.saveScreenshot('my-listings-error');
 });
