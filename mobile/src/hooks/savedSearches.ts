@@ -3,18 +3,51 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useToast } from '../components/ui';
 import { playLightHaptic } from '../services/haptics';
-import { useGetNewListingsQuery, useSaveSearchMutation } from '../store/endpoints/savedSearches';
+import { baseApi } from '../store/endpoints/baseApi';
+import { pushEndpoints } from '../store/endpoints/push';
+import {
+  NEW_LISTINGS_TAG,
+  useGetNewListingsQuery,
+  useGetSavedSearchesQuery,
+  useRemoveSavedSearchMutation,
+  useSaveSearchMutation,
+} from '../store/endpoints/savedSearches';
 import { selectExcludedUserIds } from '../store/slices/blocks';
-import { getFailureMessage } from '../text/failureMessages';
+import { getFailureMessage, type QueryError } from '../text/failureMessages';
+import { useIsOffline } from './device';
 import { usePushPermissionRequest } from './push';
 import { useSettings } from './session';
-import { useAppSelector } from './store';
+import { useAppDispatch, useAppSelector } from './store';
 
 export {
   useGetSavedSearchesQuery,
   useMarkSavedSearchViewedMutation,
-  useRemoveSavedSearchMutation,
 } from '../store/endpoints/savedSearches';
+
+const OFFLINE_TOAST = {
+  tone: 'warning',
+  message: "You're offline. Connect to change alerts.",
+} as const;
+
+interface SavedSearches {
+  savedSearches: SavedSearch[];
+  error: QueryError | undefined;
+  /** Also recounts the new listings of each search. */
+  refetch: () => Promise<unknown>;
+}
+
+export function useSavedSearches(): SavedSearches {
+  const dispatch = useAppDispatch();
+  const query = useGetSavedSearchesQuery();
+  return {
+    savedSearches: query.data ?? [],
+    error: query.isError ? query.error : undefined,
+    refetch() {
+      dispatch(baseApi.util.invalidateTags([NEW_LISTINGS_TAG]));
+      return query.refetch();
+    },
+  };
+}
 
 interface SaveSearch {
   /** Reports its outcome in a toast. */
@@ -23,16 +56,21 @@ interface SaveSearch {
 }
 
 export function useSaveSearch(): SaveSearch {
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
+  const isOffline = useIsOffline();
   const requestPushPermission = usePushPermissionRequest();
   const { notifySearchAlerts } = useSettings();
   const [sendRequest, { isLoading }] = useSaveSearchMutation();
 
-  function handleSaved(): void {
+  async function handleSaved(): Promise<void> {
+    const { data: pushPermission } = await dispatch(
+      pushEndpoints.getPushPermission.initiate(undefined, { subscribe: false, forceRefetch: true }),
+    );
     playLightHaptic();
     showToast(
-      notifySearchAlerts
+      notifySearchAlerts && pushPermission !== 'denied'
         ? { message: "Alert on. We'll tell you about new places." }
         : {
             tone: 'warning',
@@ -47,9 +85,10 @@ export function useSaveSearch(): SaveSearch {
   }
 
   async function saveSearch(search: ListingSearch): Promise<void> {
+    if (isOffline) return showToast(OFFLINE_TOAST);
     const { data: outcome, error } = await sendRequest(search);
     if (error !== undefined) showToast({ tone: 'danger', message: getFailureMessage(error) });
-    else if (outcome === 'saved') handleSaved();
+    else if (outcome === 'saved') await handleSaved();
     else {
       showToast({
         tone: 'warning',
@@ -60,6 +99,29 @@ export function useSaveSearch(): SaveSearch {
   }
 
   return { saveSearch, isSaving: isLoading };
+}
+
+interface RemoveSearch {
+  /** Reports its outcome in a toast, with Undo. */
+  removeSearch: (savedSearch: SavedSearch) => Promise<void>;
+  isRemoving: boolean;
+}
+
+export function useRemoveSearch(): RemoveSearch {
+  const showToast = useToast();
+  const isOffline = useIsOffline();
+  const { saveSearch } = useSaveSearch();
+  const [sendRequest, { isLoading }] = useRemoveSavedSearchMutation();
+
+  async function removeSearch(savedSearch: SavedSearch): Promise<void> {
+    if (isOffline) return showToast(OFFLINE_TOAST);
+    const { error } = await sendRequest(savedSearch.id);
+    const undoAction = { label: 'Undo', onPress: () => saveSearch(savedSearch) };
+    if (error === undefined) showToast({ message: 'Alert removed', action: undoAction });
+    else showToast({ tone: 'danger', message: getFailureMessage(error) });
+  }
+
+  return { removeSearch, isRemoving: isLoading };
 }
 
 interface NewListingCount {

@@ -7,16 +7,21 @@ import { seedPhotos } from '../../../dev/factories/photos';
 import { seedSavedListings, seedSavedSearch } from '../../../dev/factories/saved';
 import { admin } from '../../support/admin';
 import { test, type Phone } from '../support/phone';
+import { stallRequests } from '../support/requests';
 
 const CENTER = { name: 'Alkapuri', city: 'Vadodara', lat: 22.31, lng: 73.17 };
 const LOCATION = { locality: CENTER.name, city: CENTER.city, lat: CENTER.lat, lng: CENTER.lng };
 const COMPARABLE_RENTS = [9500, 11_000, 13_000, 15_000, 15_500, 16_000, 17_000, 18_500, 21_000];
+
+/** For a scenario that depends on the listing's owner, whom a parallel project would overwrite. */
+const getProjectListingId = (name: string) => `detail-${name}-${test.info().project.name}`;
 
 async function seedListingWithPhotos(id: string, overrides = {}, posterOverrides = {}) {
   const poster = await seedUser(admin, {
     name: 'Meera Nair',
     city: CENTER.city,
     contactType: 'phone',
+    createdAt: Date.now() - 200 * DAY_MS,
     ...posterOverrides,
   });
   const listing = await seedListing(admin, {
@@ -112,8 +117,9 @@ test('Listing Detail, its photos and Share', async ({ page, phone }) => {
 
   await phone.press('Share');
   await phone.saveScreenshot('detail-share');
-  await phone.press('Share details and link');
   await phone.setOffline(true);
+  await phone.saveScreenshot('detail-share-offline');
+  await phone.press('Close');
   await saveSectionScreenshots(phone, { 'detail-offline': 'These details may have changed' });
 });
 
@@ -126,6 +132,7 @@ test('Listing Detail with the longest text', async ({ phone }) => {
         .repeat(40)
         .slice(0, 2000),
       locality: 'Maharaja Sayajirao University Staff Quarters, behind the Kamati Baug planetarium',
+      publishedAt: Date.now() - 3 * DAY_MS,
       rent: 1_000_000,
       deposit: 10_000_000,
       occupancy: 'shared',
@@ -150,7 +157,7 @@ test('Listing Detail with the longest text', async ({ phone }) => {
 });
 
 test('a filled, blocked and deleted listing', async ({ phone }) => {
-  const { listing, poster } = await seedListingWithPhotos('detail-filled', {
+  const { listing, poster } = await seedListingWithPhotos(getProjectListingId('filled'), {
     status: 'filled',
     extraCharges: [],
   });
@@ -168,14 +175,19 @@ test('a filled, blocked and deleted listing', async ({ phone }) => {
 });
 
 const OWN_LISTING_STATES = {
-  unconfirmed: { confirmedAt: Date.now() - 15 * DAY_MS, propertyType: 'flat', extraCharges: null },
-  expired: { status: 'expired' },
+  unconfirmed: {
+    publishedAt: Date.now() - 15 * DAY_MS,
+    confirmedAt: Date.now() - 15 * DAY_MS,
+    propertyType: 'flat',
+    extraCharges: null,
+  },
+  expired: { status: 'expired', publishedAt: Date.now() - 22 * DAY_MS },
   hidden: { status: 'hidden', hiddenReason: 'broker' },
 };
 
 for (const [name, overrides] of Object.entries(OWN_LISTING_STATES)) {
   test(`the owner's ${name} listing`, async ({ phone }) => {
-    const { listing, poster } = await seedListingWithPhotos(`detail-${name}`, overrides);
+    const { listing, poster } = await seedListingWithPhotos(getProjectListingId(name), overrides);
     await phone.signIn(poster.email);
     await openFromSaved(phone, poster, listing);
     await phone.saveScreenshot(`detail-own-${name}`);
@@ -183,7 +195,11 @@ for (const [name, overrides] of Object.entries(OWN_LISTING_STATES)) {
 }
 
 test('Saved and search alerts', async ({ page, phone }) => {
-  const { listing } = await seedListingWithPhotos('detail-saved', { propertyType: 'pg' });
+  const { listing } = await seedListingWithPhotos('detail-saved', {
+    propertyType: 'pg',
+    title: 'PG with meals, five minutes from MSU',
+    rent: 9500,
+  });
   const { listing: filledListing } = await seedListingWithPhotos('detail-saved-filled', {
     status: 'filled',
   });
@@ -206,17 +222,18 @@ test('Saved and search alerts', async ({ page, phone }) => {
 
   await phone.press('Alert is on. Manage alerts');
   await phone.waitForText(/^\d+ new$/);
+  await phone.getText('Alert on.').waitFor({ state: 'hidden' });
   await phone.saveScreenshot('saved');
-
-  await phone.press('Remove the alert for Vadodara');
-  await phone.waitForText('Alert removed');
-  await phone.setOffline(true);
-  await phone.saveScreenshot('saved-offline');
   await saveSectionScreenshots(phone, { 'saved-unavailable': 'No longer available' });
 
-  // Leaves every Firestore request unanswered.
-  await page.route('**/google.firestore.v1.Firestore/**', () => {});
+  await phone.setOffline(true);
+  await saveSectionScreenshots(phone, { 'saved-offline': 'Some saved items may be missing' });
   await phone.setOffline(false);
+  await phone.press('Remove the alert for Vadodara');
+  await phone.waitForText('Alert removed');
+  await phone.saveScreenshot('saved-alert-removed');
+
+  await stallRequests(page, '**/Listen/**');
   await page.reload();
   await phone.openTab('Me');
   await phone.press('Saved');

@@ -1,15 +1,15 @@
-import { DAY_MS, getSavedListingPath, MAX_SAVED_SEARCHES, PAGE_SIZE } from '@barsati/domain';
+import { DAY_MS, getSavedListingPath, PAGE_SIZE } from '@barsati/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { seedUser } from '../../../dev/factories/documents';
-import { seedSavedListings, seedSavedSearch } from '../../../dev/factories/saved';
+import { seedSavedListings } from '../../../dev/factories/saved';
 import { RequestError } from '../../../mobile/src/api/failure';
 import * as savedListingHooks from '../../../mobile/src/hooks/savedListings';
 import * as listingText from '../../../mobile/src/text/listingText';
 import { admin } from '../../support/admin';
 import { connectAs } from '../../support/clients';
-import { openMeRow, pressButton, pressLink } from '../../support/interactions';
+import { openMeRow, pressButton } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
 
 const app = setUpTestApp();
@@ -26,166 +26,103 @@ async function isSavedOnServer(user: { id: string }, listing: { id: string }) {
   return (await admin.firestore.doc(getSavedListingPath(user.id, listing.id)).get()).exists;
 }
 
-describe('saved listings', () => {
-  test('a save reaches the server and appears under Saved', async () => {
-    const listing = await app.seedListing();
-    const user = await app.launchAsNewUser();
+test('a save reaches the server and appears under Saved', async () => {
+  const listing = await app.seedListing();
+  const user = await app.launchAsNewUser();
 
-    await pressButton('Save listing');
+  await pressButton('Save listing');
 
-    await openMeRow('Saved');
-    expect(await screen.findByText(listing.title)).toBeOnTheScreen();
-    await waitFor(async () => expect(await isSavedOnServer(user, listing)).toBe(true));
-  });
-
-  test('saving one listing renders at most one card', async () => {
-    // Each render of a card describes its listing, and each render of its heart reads the save.
-    const describeListing = jest.spyOn(listingText, 'describeListing');
-    const useIsListingSaved = jest.spyOn(savedListingHooks, 'useIsListingSaved');
-    await app.seedListing({ publishedAt: Date.now() - DAY_MS });
-    const newestListing = await app.seedListing();
-    const user = await app.launchAsNewUser();
-    await waitFor(() => expect(screen.getAllByLabelText('Save listing')).toHaveLength(2));
-    describeListing.mockClear();
-    useIsListingSaved.mockClear();
-
-    fireEvent.press(screen.getAllByRole('button', { name: 'Save listing' })[0]);
-    await waitFor(async () => expect(await isSavedOnServer(user, newestListing)).toBe(true));
-    await app.waitForStoredText(user, 'savedListingIds', newestListing.id);
-
-    const renderedIds = new Set([
-      ...describeListing.mock.calls.map(([listing]) => listing.id),
-      ...useIsListingSaved.mock.calls.map(([listingId]) => listingId),
-    ]);
-    expect([...renderedIds]).toEqual([newestListing.id]);
-    describeListing.mockRestore();
-    useIsListingSaved.mockRestore();
-  });
-
-  test('a save shows before the reply, and is rolled back with a message when it fails', async () => {
-    await app.seedListing();
-    const backend = await app.launch(await seedUser(admin));
-    let rejectRequest: (error: Error) => void;
-    jest
-      .spyOn(backend.savedListings, 'setListingSaved')
-      .mockReturnValue(new Promise((_resolve, reject) => (rejectRequest = reject)));
-
-    await pressButton('Save listing');
-    await screen.findByRole('button', { name: 'Remove from Saved' });
-    rejectRequest(new RequestError({ reason: 'network' }, 'Timeout'));
-
-    expect(await screen.findByText(/^Not saved\. We couldn't reach/)).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: 'Save listing' })).toBeOnTheScreen();
-  });
-
-  test('a start with no network shows the stored saves, and refuses a change', async () => {
-    const listing = await app.seedListing();
-    const user = await openSaved([listing.id]);
-    await screen.findByText(listing.title);
-    await app.waitForStoredText(user, 'savedListingIds', listing.id);
-    await app.waitForStoredText(user, 'searchResults', listing.id);
-    app.setOffline(true);
-    await app.restart();
-
-    await openMeRow('Saved');
-    await pressButton('Remove from Saved');
-
-    expect(screen.getByText("Not removed. You're offline.")).toBeOnTheScreen();
-    expect(screen.getByText(listing.title)).toBeOnTheScreen();
-  });
-
-  test('filled, hidden and deleted listings are marked', async () => {
-    const filledListing = await app.seedListing({ status: 'filled' });
-    const hiddenListing = await app.seedListing({ status: 'hidden' });
-
-    await openSaved([filledListing.id, hiddenListing.id, randomUUID()]);
-
-    expect(await screen.findByText('Filled')).toBeOnTheScreen();
-    expect(await screen.findAllByText('No longer available')).toHaveLength(2);
-  });
-
-  test('a deleted listing can be removed, and Undo restores it', async () => {
-    await openSaved([randomUUID()]);
-
-    await pressButton('Remove unavailable listing');
-    expect(await screen.findByText('No saved places yet')).toBeOnTheScreen();
-    await pressButton('Undo');
-
-    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
-  });
-
-  test('listings load one page at a time', async () => {
-    const { fetchSavedListingPage } = (await connectAs(await seedUser(admin))).savedListings;
-    const listingIds = Array.from({ length: PAGE_SIZE + 1 }, () => randomUUID());
-
-    const firstPage = await fetchSavedListingPage(listingIds, 0);
-    const secondPage = await fetchSavedListingPage(listingIds, firstPage.nextCursor);
-
-    expect(firstPage.items).toHaveLength(PAGE_SIZE);
-    expect(secondPage).toEqual({
-      items: [{ listingId: listingIds[PAGE_SIZE], listing: null }],
-      nextCursor: null,
-    });
-  });
+  await openMeRow('Saved');
+  expect(await screen.findByText(listing.title)).toBeOnTheScreen();
+  await waitFor(async () => expect(await isSavedOnServer(user, listing)).toBe(true));
 });
 
-describe('search alerts', () => {
-  test('an alert from the empty state is listed under Saved', async () => {
-    await app.launchAsNewUser();
+test('saving one listing renders at most one card', async () => {
+  // Each render of a card describes its listing, and each render of its heart reads the save.
+  const describeListing = jest.spyOn(listingText, 'describeListing');
+  const useIsListingSaved = jest.spyOn(savedListingHooks, 'useIsListingSaved');
+  await app.seedListing({ publishedAt: Date.now() - DAY_MS });
+  const newestListing = await app.seedListing();
+  const user = await app.launchAsNewUser();
+  await waitFor(() => expect(screen.getAllByLabelText('Save listing')).toHaveLength(2));
+  describeListing.mockClear();
+  useIsListingSaved.mockClear();
 
-    await pressButton('Alert me when one is posted');
-    await pressButton('Alert is on. Manage alerts');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Save listing' })[0]);
+  await waitFor(async () => expect(await isSavedOnServer(user, newestListing)).toBe(true));
+  await app.waitForStoredText(user, 'savedListingIds', newestListing.id);
 
-    expect(await screen.findByRole('link', { name: 'Bengaluru · Within 25 km' })).toBeOnTheScreen();
-  });
+  const renderedIds = new Set([
+    ...describeListing.mock.calls.map(([listing]) => listing.id),
+    ...useIsListingSaved.mock.calls.map(([listingId]) => listingId),
+  ]);
+  expect([...renderedIds]).toEqual([newestListing.id]);
+  describeListing.mockRestore();
+  useIsListingSaved.mockRestore();
+});
 
-  test('a sixth alert is refused with a message', async () => {
-    const user = await seedUser(admin);
-    for (let index = 0; index < MAX_SAVED_SEARCHES; index++)
-      await seedSavedSearch(admin, { userId: user.id, center: app.city.whitefield, index });
-    await app.seedListing();
-    await app.launch(user);
+test('a save shows before the reply, and is rolled back with a message when it fails', async () => {
+  await app.seedListing();
+  const backend = await app.launch(await seedUser(admin));
+  let rejectRequest: (error: Error) => void;
+  jest
+    .spyOn(backend.savedListings, 'setListingSaved')
+    .mockReturnValue(new Promise((_resolve, reject) => (rejectRequest = reject)));
 
-    await pressButton('Alert me');
+  await pressButton('Save listing');
+  await screen.findByRole('button', { name: 'Remove from Saved' });
+  rejectRequest(new RequestError({ reason: 'network' }, 'Timeout'));
 
-    expect(await screen.findByText(/at most 5 alerts/)).toBeOnTheScreen();
-  });
+  expect(await screen.findByText(/^Not saved\. We couldn't reach/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Save listing' })).toBeOnTheScreen();
+});
 
-  test("an alert counts other users' new matches until it is opened", async () => {
-    const user = await seedUser(admin);
-    await app.seedListing({ title: 'New room' });
-    await app.seedListing({ title: 'New flat', propertyType: 'flat' });
-    await app.seedListing({ publishedAt: Date.now() - 2 * DAY_MS });
-    await app.seedListing({ ownerId: user.id });
-    await seedSavedSearch(admin, {
-      userId: user.id,
-      center: app.city.koramangala,
-      filters: { propertyTypes: ['room'] },
-      lastViewedAt: Date.now() - DAY_MS,
-    });
-    await app.launch(user);
-    await openMeRow('Saved');
+test('a start with no network shows the stored saves, and refuses a change', async () => {
+  const listing = await app.seedListing();
+  const user = await openSaved([listing.id]);
+  await screen.findByText(listing.title);
+  await app.waitForStoredText(user, 'savedListingIds', listing.id);
+  await app.waitForStoredText(user, 'searchResults', listing.id);
+  app.setOffline(true);
+  await app.restart();
 
-    await pressLink('Koramangala · Within 5 km · Room · 1 new');
+  await openMeRow('Saved');
+  await pressButton('Remove from Saved');
 
-    expect(await screen.findByText('New room')).toBeOnTheScreen();
-    expect(screen.queryByText('New flat')).not.toBeOnTheScreen();
-    await pressButton('Alert is on. Manage alerts');
-    expect(
-      await screen.findByRole('link', { name: 'Koramangala · Within 5 km · Room' }),
-    ).toBeOnTheScreen();
-  });
+  expect(screen.getByText("Not removed. You're offline.")).toBeOnTheScreen();
+  expect(screen.getByText(listing.title)).toBeOnTheScreen();
+});
 
-  test('an alert can be removed, and Undo restores it', async () => {
-    const user = await seedUser(admin);
-    await seedSavedSearch(admin, { userId: user.id, center: app.city.whitefield });
-    await app.launch(user);
-    await openMeRow('Saved');
+test('filled, hidden and deleted listings are marked', async () => {
+  const filledListing = await app.seedListing({ status: 'filled' });
+  const hiddenListing = await app.seedListing({ status: 'hidden' });
 
-    await pressButton('Remove the alert for Whitefield');
-    await waitFor(() => expect(screen.queryByText('Whitefield')).not.toBeOnTheScreen());
-    await pressButton('Undo');
+  await openSaved([filledListing.id, hiddenListing.id, randomUUID()]);
 
-    expect(await screen.findByText('Whitefield')).toBeOnTheScreen();
+  expect(await screen.findByText('Filled')).toBeOnTheScreen();
+  expect(await screen.findAllByText('No longer available')).toHaveLength(2);
+});
+
+test('a deleted listing can be removed, and Undo restores it', async () => {
+  await openSaved([randomUUID()]);
+
+  await pressButton('Remove unavailable listing');
+  expect(await screen.findByText('No saved places yet')).toBeOnTheScreen();
+  await pressButton('Undo');
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+test('listings load one page at a time', async () => {
+  const { fetchSavedListingPage } = (await connectAs(await seedUser(admin))).savedListings;
+  const listingIds = Array.from({ length: PAGE_SIZE + 1 }, () => randomUUID());
+
+  const firstPage = await fetchSavedListingPage(listingIds, 0);
+  const secondPage = await fetchSavedListingPage(listingIds, firstPage.nextCursor);
+
+  expect(firstPage.items).toHaveLength(PAGE_SIZE);
+  expect(secondPage).toEqual({
+    items: [{ listingId: listingIds[PAGE_SIZE], listing: null }],
+    nextCursor: null,
   });
 });

@@ -15,7 +15,7 @@ async function seedOwnedListing(overrides = {}) {
   return app.seedListing({ ownerId: owner.id, title: 'Sunny room', ...overrides });
 }
 
-async function openListing(description = 'Rent is due on the 5th. No token needed.') {
+async function openListing(description = 'Close to the metro.') {
   const listing = await seedOwnedListing({ description });
   await app.launchAsNewUser();
   await pressLink(/Sunny room/);
@@ -33,9 +33,17 @@ async function sendReport(targetId: string) {
   return docs.map((snapshot) => snapshot.data());
 }
 
+async function sendFailingReport(note: string) {
+  await openListing();
+  await pressButton('Report this listing');
+  await pressRadio('Spam');
+  await enterText('Note (optional)', note);
+  setNetworkDown(true);
+  await pressButton('Send report');
+}
+
 test('reports a listing with a reason and a note', async () => {
   const listing = await openListing();
-  expect(screen.queryByText('Stay safe')).not.toBeOnTheScreen();
 
   await pressButton('Report this listing');
   await pressRadio('Broker');
@@ -59,16 +67,39 @@ test('a report needs a reason and a note within the limit', async () => {
 });
 
 test('a failed report says why and keeps the note', async () => {
-  await openListing();
-  await pressButton('Report this listing');
-  await pressRadio('Spam');
-  await enterText('Note (optional)', 'Posted five times');
-  setNetworkDown(true);
-
-  await pressButton('Send report');
+  await sendFailingReport('Posted five times');
 
   expect(await screen.findByText(/We couldn't reach Barsati/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Posted five times');
+});
+
+test('a reopened report keeps the note and drops the earlier failure', async () => {
+  await sendFailingReport('Posted five times');
+  await screen.findByText(/We couldn't reach Barsati/);
+
+  await pressButton('Close');
+  await pressButton('Report this listing');
+
+  expect(await screen.findByLabelText('Note (optional)')).toHaveDisplayValue('Posted five times');
+  expect(screen.queryByText(/We couldn't reach Barsati/)).not.toBeOnTheScreen();
+});
+
+test('reports a user from their profile', async () => {
+  const listing = await openListing();
+  await pressLink(/^Posted by Meera Nair/);
+
+  await pressButton('Report');
+  await pressRadio('Offensive');
+
+  expect(await sendReport(listing.ownerId)).toMatchObject([
+    { targetType: 'user', reason: 'offensive', evidence: { title: 'Meera Nair' } },
+  ]);
+});
+
+test('a listing that negates a scam signal shows no warning', async () => {
+  await openListing('Rent is due on the 5th. No token needed.');
+
+  expect(screen.queryByText('Stay safe')).not.toBeOnTheScreen();
 });
 
 test('a listing with scam signals shows advice for each, and the helpline', async () => {

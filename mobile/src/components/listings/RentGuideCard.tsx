@@ -1,21 +1,10 @@
-import {
-  formatRupees,
-  RENT_GUIDE_RADIUS_KM,
-  type RentGuide,
-  type RentGuideSubject,
-} from '@barsati/domain';
+import { formatRupees, RENT_GUIDE_RADIUS_KM, type RentGuideSubject } from '@barsati/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useRentGuide } from '../../hooks/rentGuide';
 import { Card, Tag, Text } from '../ui';
-
-/** A rent outside the range sits at the nearer end of the bar. */
-function computeBarOffset(rent: number, { min, max }: RentGuide): `${number}%` {
-  if (rent < min) return '0%';
-  if (rent > max) return '100%';
-  return min === max ? '50%' : `${(100 * (rent - min)) / (max - min)}%`;
-}
+import { computeBarPercent } from './rentGuideScale';
 
 function MedianComparison({ difference }: { difference: number }): ReactElement {
   const direction = difference < 0 ? 'below' : 'above';
@@ -34,9 +23,11 @@ interface RentFigureProps {
 
 function RentFigure({ label, rent, className }: RentFigureProps): ReactElement {
   return (
-    <View accessible className={className}>
-      <Text variant="label">{formatRupees(rent)}</Text>
-      <Text variant="caption" color="muted">
+    <View accessible className={`flex-1 ${className}`}>
+      <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+        {formatRupees(rent)}
+      </Text>
+      <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </View>
@@ -72,18 +63,15 @@ export function RentGuideCard({
       </View>
       <View aria-hidden className="mx-2.5 h-5 justify-center">
         <View className="-mx-2.5 h-2 rounded-full bg-illustration-tint" />
-        <View
-          className="absolute -ml-px h-5 w-0.5 rounded-full bg-foreground"
-          style={{ left: computeBarOffset(median, guide) }}
-        />
+        <View className="absolute h-5 w-0.5 self-center rounded-full bg-foreground" />
         {rent !== null && (
           <View
             className="absolute -ml-2.5 h-5 w-5 rounded-full border-2 border-surface bg-primary"
-            style={{ left: computeBarOffset(rent, guide) }}
+            style={{ left: `${computeBarPercent(rent, guide)}%` }}
           />
         )}
       </View>
-      <View className="-mt-1.5 flex-row flex-wrap justify-between gap-x-2">
+      <View className="-mt-1.5 flex-row">
         <RentFigure label="Lowest" rent={min} className="items-start" />
         <RentFigure label="Median" rent={median} className="items-center" />
         <RentFigure label="Highest" rent={max} className="items-end" />

@@ -39,8 +39,12 @@ export function ReportSheet({
 }: ReportSheetProps): ReactElement {
   const isOffline = useIsOffline();
   const showToast = useToast();
-  const [createReport, { isLoading, error }] = useCreateReportMutation();
-  const { control, handleSubmit, reset } = useForm({
+  const [createReport, { isLoading, error, reset: resetRequest }] = useCreateReportMutation();
+  const {
+    control,
+    handleSubmit,
+    reset: resetForm,
+  } = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { note: '' },
   });
@@ -51,14 +55,19 @@ export function ReportSheet({
     if (result.error) return;
     playLightHaptic();
     onClose();
-    reset();
+    resetForm();
     showToast({ message: 'Report sent. Thank you.' });
+  }
+
+  function handleClose(): void {
+    if (error !== undefined) resetRequest();
+    onClose();
   }
 
   const footer = (
     <>
       <OfflineBanner message="Connect to send your report." />
-      <FailureBanner error={error} />
+      {!isOffline && <FailureBanner error={error} />}
       <Button
         label="Send report"
         isBusy={isLoading}
@@ -73,7 +82,7 @@ export function ReportSheet({
       isOpen={isOpen}
       title={`Report this ${target.targetType}`}
       footer={footer}
-      onClose={onClose}
+      onClose={handleClose}
     >
       <Text color="muted">A moderator will review it. We never tell anyone who reported them.</Text>
       {conversationId !== undefined && (

@@ -2,7 +2,6 @@ import { isSameListingSearch, type ListingSearch } from '@barsati/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useIsOffline } from '../../hooks/device';
 import { useGetSavedSearchesQuery, useSaveSearch } from '../../hooks/savedSearches';
 import { Button } from '../ui';
 
@@ -19,7 +18,6 @@ export function SaveSearchButton({
   isCompact = false,
 }: SaveSearchButtonProps): ReactElement {
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
   const {
     data: savedSearches = [],
     isLoading,
@@ -45,8 +43,8 @@ export function SaveSearchButton({
     <Button
       {...buttonProps}
       icon="notifications-outline"
+      // A save refetches the list, and only that reply turns the button into "Alert is on".
       isBusy={isSaving || (isFetching && !isLoading)}
-      isDisabled={isOffline}
       onPress={() => saveSearch(search)}
     />
   );

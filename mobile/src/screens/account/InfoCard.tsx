@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, IconTile, Text, type IconName, type Tone } from '../../components/ui';
+import { SectionCard } from '../../components/SectionCard';
+import { IconTile, Text, type IconName, type Tone } from '../../components/ui';
 
 export interface InfoSection {
   title: string;
@@ -11,12 +12,9 @@ export interface InfoSection {
 
 export function InfoCard({ title, tone, items }: InfoSection): ReactElement {
   return (
-    <Card className="gap-4">
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
+    <SectionCard title={title}>
       {items.map(({ icon, label, description }) => (
-        <View key={label} accessible className="flex-row gap-3">
+        <View key={label} accessible className="mt-2 flex-row gap-3">
           <IconTile icon={icon} tone={tone} />
           <View className="flex-1">
             <Text variant="label">{label}</Text>
@@ -26,6 +24,6 @@ export function InfoCard({ title, tone, items }: InfoSection): ReactElement {
           </View>
         </View>
       ))}
-    </Card>
+    </SectionCard>
   );
 }

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 
 import { LifestyleTagList } from '../../components/people/LifestyleTagList';
 import { UserAvatar } from '../../components/people/UserAvatar';
+import { SectionCard } from '../../components/SectionCard';
 import { Card, Tag, Text } from '../../components/ui';
 import { formatJoinedDate, joinDetails } from '../../text/formats';
 import { GENDER_LABELS, OCCUPATION_LABELS } from '../../text/labels';
+import { CONFIRMED_CONTACT_LABELS } from '../../text/profileText';
 
 export function PublicProfileDetails({ profile }: { profile: Profile }): ReactElement {
   const { name, gender, occupation, city, bio, lifestyleTags, contactType, createdAt } = profile;
@@ -29,18 +31,15 @@ export function PublicProfileDetails({ profile }: { profile: Profile }): ReactEl
           <Tag
             tone="success"
             icon="checkmark-circle"
-            label={contactType === 'phone' ? 'Phone confirmed' : 'Email confirmed'}
+            label={CONFIRMED_CONTACT_LABELS[contactType]}
           />
         </View>
       </Card>
       {(bio !== '' || lifestyleTags.length > 0) && (
-        <Card className="gap-2.5">
-          <Text role="heading" variant="heading">
-            About
-          </Text>
+        <SectionCard title="About">
           {bio !== '' && <Text color="muted">{bio}</Text>}
           <LifestyleTagList tags={lifestyleTags} />
-        </Card>
+        </SectionCard>
       )}
     </>
   );

@@ -77,7 +77,7 @@ export const PRIVACY_SECTIONS: InfoSection[] = [
       {
         icon: 'flag-outline',
         label: 'Moderators',
-        description: `Reports and hidden posts. A report from a chat includes its last ${REPORTED_MESSAGE_COUNT} messages.`,
+        description: `Hidden posts, and reports with a copy of the reported text. A report from a chat includes its last ${REPORTED_MESSAGE_COUNT} messages.`,
       },
       {
         icon: 'server-outline',
@@ -108,7 +108,8 @@ export const DELETION_SECTIONS: InfoSection[] = [
       {
         icon: 'person-outline',
         label: 'Your profile and photos go',
-        description: 'People you chatted with see "Deleted user" and can no longer reply.',
+        description:
+          'So does your phone number or email. People you chatted with see "Deleted user" and can no longer reply.',
       },
       {
         icon: 'home-outline',
@@ -134,5 +135,16 @@ export const DELETION_SECTIONS: InfoSection[] = [
       },
     ],
   },
-  { title: 'What stays', tone: 'neutral', items: [RETAINED_RECORDS] },
+  {
+    title: 'What stays',
+    tone: 'neutral',
+    items: [
+      {
+        icon: 'chatbubbles-outline',
+        label: "Other people's messages",
+        description: 'People you chatted with keep the messages that they sent to you.',
+      },
+      RETAINED_RECORDS,
+    ],
+  },
 ];

@@ -1,28 +1,23 @@
 import { formatRupeeRange, type Requirement } from '@barsati/domain';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
+import { AuthorLink } from '../../components/people/AuthorLink';
 import { LifestyleTagList } from '../../components/people/LifestyleTagList';
 import { MatchCard } from '../../components/people/MatchCard';
 import { HiddenPostNotice } from '../../components/safety/HiddenPostNotice';
 import { ScamWarning } from '../../components/safety/ScamWarning';
-import { Banner, Card, DetailRow, Text } from '../../components/ui';
+import { SectionCard } from '../../components/SectionCard';
+import { Banner, DetailRow, Text } from '../../components/ui';
 import { useToday } from '../../hooks/clock';
 import { usePublicProfile } from '../../hooks/profiles';
 import { formatAge, formatLongDate, getFirstName } from '../../text/formats';
-import { describeRequiredType, formatLocalities, formatMoveIn } from '../../text/requirementText';
-import { AuthorHeader } from './AuthorHeader';
+import {
+  describeAuthor,
+  describeRequiredType,
+  formatLocalities,
+  formatMoveIn,
+} from '../../text/requirementText';
 import { getMatchPost } from './getMatchPost';
-
-function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  return (
-    <Card className="gap-2">
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      {children}
-    </Card>
-  );
-}
 
 interface RequirementSectionsProps {
   requirement: Requirement;
@@ -37,12 +32,15 @@ export function RequirementSections({
 }: RequirementSectionsProps): ReactElement {
   const { status, hiddenReason, budgetMin, budgetMax, lifestyleTags, note } = requirement;
   const today = useToday();
-  const author = usePublicProfile(requirement.userId);
-  const { name = '', bio = '' } = author.profile ?? {};
+  const { name = '', bio = '' } = usePublicProfile(requirement.userId).profile ?? {};
 
   return (
     <>
-      <AuthorHeader requirement={requirement} author={author} />
+      <AuthorLink
+        userId={requirement.userId}
+        size="large"
+        describeAuthor={(profile) => describeAuthor(requirement, profile)}
+      />
       {status === 'hidden' && <HiddenPostNotice reason={hiddenReason} />}
       {status === 'closed' && (
         <Banner
@@ -52,32 +50,32 @@ export function RequirementSections({
         />
       )}
       {!isOwn && <MatchCard post={getMatchPost(requirement)} />}
-      <Section title="Looking for">
+      <SectionCard title="Looking for">
         <DetailRow label="Type" value={describeRequiredType(requirement)} />
         <DetailRow label="Budget" value={formatRupeeRange(budgetMin, budgetMax)} />
         <DetailRow label="Move-in" value={formatMoveIn(requirement, today, formatLongDate)} />
         <DetailRow label="Localities" value={formatLocalities(requirement)} />
         <DetailRow label="Posted" value={formatAge(requirement.publishedAt)} />
-      </Section>
+      </SectionCard>
       {isOwn && lifestyleTags.length > 0 && (
-        <Section title="Habits">
+        <SectionCard title="Habits">
           <LifestyleTagList tags={lifestyleTags} />
-        </Section>
+        </SectionCard>
       )}
       {!isOwn && <ScamWarning text={`${note}\n${bio}`} onReport={onReport} />}
       {note !== '' && (
-        <Section title="Note">
+        <SectionCard title="Note">
           <Text color="muted" selectable>
             {note}
           </Text>
-        </Section>
+        </SectionCard>
       )}
       {bio !== '' && (
-        <Section title={`About ${getFirstName(name)}`}>
+        <SectionCard title={`About ${getFirstName(name)}`}>
           <Text color="muted" selectable>
             {bio}
           </Text>
-        </Section>
+        </SectionCard>
       )}
     </>
   );

@@ -3,10 +3,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FailureBanner } from '../../components/states/FailureBanner';
 import { LoadingState } from '../../components/states/LoadingState';
-import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { PagingFooter } from '../../components/states/PagingFooter';
+import { StaleContentBanner } from '../../components/states/StaleContentBanner';
 import {
   Button,
   EmptyState,
@@ -67,13 +66,7 @@ export function ModerationScreen(): ReactElement {
           onChange={setSource}
         />
         {reports !== undefined && (
-          <>
-            <OfflineBanner message="Connect to act on reports." />
-            <FailureBanner
-              error={query.error}
-              action={{ label: 'Try again', onPress: () => query.refetch() }}
-            />
-          </>
+          <StaleContentBanner query={query} offlineMessage="Connect to act on reports." />
         )}
       </View>
       <FlashList

@@ -15,6 +15,8 @@ interface NewListingsArgument {
   excludedUserIds: string[];
 }
 
+export const NEW_LISTINGS_TAG = { type: 'Listings', id: 'NEW' } as const;
+
 export const {
   useGetSavedSearchesQuery,
   useGetNewListingsQuery,
@@ -42,6 +44,7 @@ export const {
           cursor: null,
         }),
       ),
+      providesTags: [NEW_LISTINGS_TAG],
     }),
     saveSearch: build.mutation<SaveSearchOutcome, ListingSearch>({
       queryFn: createQueryFn(({ backend, getUserId }, search) =>

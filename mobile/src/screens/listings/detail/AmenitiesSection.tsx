@@ -2,14 +2,14 @@ import type { Amenity } from '@barsati/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SectionCard } from '../../../components/SectionCard';
 import { IconTile, Text } from '../../../components/ui';
 import { AMENITY_LABELS } from '../../../text/labels';
-import { DetailSection } from './DetailSection';
 
 export function AmenitiesSection({ amenities }: { amenities: Amenity[] }): ReactElement | null {
   if (amenities.length === 0) return null;
   return (
-    <DetailSection title="Amenities">
+    <SectionCard title="Amenities">
       <View className="mt-1 flex-row flex-wrap gap-y-2.5">
         {amenities.map((amenity) => (
           <View key={amenity} className="w-1/2 flex-row items-center gap-2 pr-3">
@@ -20,6 +20,6 @@ export function AmenitiesSection({ amenities }: { amenities: Amenity[] }): React
           </View>
         ))}
       </View>
-    </DetailSection>
+    </SectionCard>
   );
 }

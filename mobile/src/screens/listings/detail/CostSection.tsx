@@ -9,9 +9,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconCaption } from '../../../components/IconCaption';
+import { SectionCard } from '../../../components/SectionCard';
 import { DetailRow, Tag, Text } from '../../../components/ui';
 import { CHARGE_TYPE_LABELS } from '../../../text/labels';
-import { DetailSection } from './DetailSection';
 
 const FREQUENCY_SUFFIXES: Record<ChargeFrequency, string> = {
   monthly: '',
@@ -37,7 +37,7 @@ export function CostSection({ listing }: { listing: Listing }): ReactElement {
   }
 
   return (
-    <DetailSection
+    <SectionCard
       title="What you'll pay"
       badge={isBrokerageFree && <Tag tone="success" icon="checkmark-circle" label="No brokerage" />}
     >
@@ -68,6 +68,6 @@ export function CostSection({ listing }: { listing: Listing }): ReactElement {
           text="The poster hasn't said if there are other charges. Ask before you visit."
         />
       )}
-    </DetailSection>
+    </SectionCard>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { SectionCard } from '../../../components/SectionCard';
 import { Button, Text } from '../../../components/ui';
-import { DetailSection } from './DetailSection';
 
 const COLLAPSED_LINE_COUNT = 6;
 /** More characters than COLLAPSED_LINE_COUNT lines hold on the widest phone. */
@@ -13,7 +13,7 @@ export function DescriptionSection({ description }: { description: string }): Re
   const isCollapsed = !isExpanded && description.length > COLLAPSIBLE_LENGTH;
 
   return (
-    <DetailSection title="About this place">
+    <SectionCard title="About this place">
       <Text color="muted" numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
         {description}
       </Text>
@@ -26,6 +26,6 @@ export function DescriptionSection({ description }: { description: string }): Re
           className="-my-2 -ml-3.5 self-start"
         />
       )}
-    </DetailSection>
+    </SectionCard>
   );
 }

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { FailureBanner } from '../../../components/states/FailureBanner';
-import { OfflineBanner } from '../../../components/states/OfflineBanner';
+import { StaleContentBanner } from '../../../components/states/StaleContentBanner';
 import { Screen, ScreenHeader } from '../../../components/ui';
-import { useIsOffline } from '../../../hooks/device';
 import { useListingDetail } from '../../../hooks/listingDetail';
 import { useOwnProfile } from '../../../hooks/session';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -14,9 +12,8 @@ import { ListingSections } from './ListingSections';
 
 export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): ReactElement {
   const detail = useListingDetail(route.params.listingId);
-  const { listing, error, refetch } = detail;
+  const { listing } = detail;
   const userId = useOwnProfile().id;
-  const isOffline = useIsOffline();
 
   if (!listing) {
     return (
@@ -34,10 +31,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
       listing={listing}
       footer={listing.status !== 'hidden' && <Actions listing={listing} />}
     >
-      <OfflineBanner message="These details may have changed" />
-      {!isOffline && (
-        <FailureBanner error={error} action={{ label: 'Try again', onPress: refetch }} />
-      )}
+      <StaleContentBanner query={detail} offlineMessage="These details may have changed" />
       <ListingSections listing={listing} isOwn={isOwn} />
     </ListingLayout>
   );

@@ -8,6 +8,7 @@ import { LifestyleTagList } from '../../../components/people/LifestyleTagList';
 import { MatchCard } from '../../../components/people/MatchCard';
 import { ReportSheet } from '../../../components/safety/ReportSheet';
 import { ScamWarning } from '../../../components/safety/ScamWarning';
+import { SectionCard } from '../../../components/SectionCard';
 import { Button, DetailRow, Tag, Text } from '../../../components/ui';
 import { useCurrentTime } from '../../../hooks/clock';
 import { formatExclusiveGender } from '../../../text/labels';
@@ -15,7 +16,6 @@ import { describeLocation } from '../../../text/listingText';
 import { AmenitiesSection } from './AmenitiesSection';
 import { CostSection } from './CostSection';
 import { DescriptionSection } from './DescriptionSection';
-import { DetailSection } from './DetailSection';
 import { describeTerms, formatInlineAge } from './detailText';
 import { KeyFacts } from './KeyFacts';
 import { LocationSection } from './LocationSection';
@@ -52,9 +52,9 @@ function LifestyleSection({ listing, isOwn }: ListingSectionsProps): ReactElemen
   if (tags.length === 0) return null;
   if (!isOwn) return <MatchCard post={{ tags, budget: { min: rent, max: rent } }} />;
   return (
-    <DetailSection title="Lifestyle preferences">
+    <SectionCard title="Lifestyle preferences">
       <LifestyleTagList tags={tags} />
-    </DetailSection>
+    </SectionCard>
   );
 }
 
@@ -72,11 +72,11 @@ export function ListingSections({ listing, isOwn }: ListingSectionsProps): React
       <PosterCard listing={listing} />
       <DescriptionSection description={description} />
       {!isOwn && <ScamWarning text={`${title}\n${description}`} onReport={openReport} />}
-      <DetailSection title="Good to know">
+      <SectionCard title="Good to know">
         {describeTerms(listing).map((term) => (
           <DetailRow key={term.label} {...term} />
         ))}
-      </DetailSection>
+      </SectionCard>
       <AmenitiesSection amenities={amenities} />
       <LifestyleSection listing={listing} isOwn={isOwn} />
       <RentGuideCard subject={listing} rent={rent} excludedListingId={id} />

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconCaption } from '../../../components/IconCaption';
+import { SectionCard } from '../../../components/SectionCard';
 import { useServices } from '../../../context/ServicesContext';
-import { DetailSection } from './DetailSection';
 
 const MAP_SPAN_DEGREES = 0.012;
 
@@ -12,7 +12,7 @@ export function LocationSection({ listing }: { listing: Listing }): ReactElement
   const { MapView } = useServices().views;
   const { lat, lng, locality } = listing;
   return (
-    <DetailSection title="Where it is">
+    <SectionCard title="Where it is">
       <View className="my-1 aspect-[7/4] overflow-hidden rounded-photo bg-fill">
         <MapView
           // The map reads initialRegion once, so an edited location remounts it.
@@ -27,6 +27,6 @@ export function LocationSection({ listing }: { listing: Listing }): ReactElement
         icon="lock-closed-outline"
         text="The place is inside this circle. The poster can send the exact address in chat."
       />
-    </DetailSection>
+    </SectionCard>
   );
 }

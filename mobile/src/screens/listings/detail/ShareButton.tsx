@@ -52,6 +52,8 @@ function ShareOptions({ listing, onShared }: ShareOptionsProps): ReactElement {
           label="Share details and link"
           icon="link-outline"
           isBusy={textRequest.isLoading}
+          // The download would otherwise open a second system sheet over this one.
+          isDisabled={photoRequest.isLoading}
           onPress={() => shareText(message).then(handleResult)}
         />
         {coverPhotoKey !== undefined && (

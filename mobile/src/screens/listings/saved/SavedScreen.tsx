@@ -5,15 +5,13 @@ import { View } from 'react-native';
 
 import { ListingCard } from '../../../components/listings/ListingCard';
 import { ListingCardSkeleton } from '../../../components/listings/ListingCardSkeleton';
-import { FailureBanner } from '../../../components/states/FailureBanner';
 import { LoadingState } from '../../../components/states/LoadingState';
-import { OfflineBanner } from '../../../components/states/OfflineBanner';
 import { PagingFooter } from '../../../components/states/PagingFooter';
+import { StaleContentBanner } from '../../../components/states/StaleContentBanner';
 import { Button, Card, EmptyState, Screen, ScreenHeader, Text } from '../../../components/ui';
-import { useIsOffline } from '../../../hooks/device';
 import { usePullToRefresh } from '../../../hooks/paging';
 import { useSavedListingCount, useSavedListings } from '../../../hooks/savedListings';
-import { useGetSavedSearchesQuery } from '../../../hooks/savedSearches';
+import { useSavedSearches } from '../../../hooks/savedSearches';
 import { useOpenListingsTab } from '../useOpenListingsTab';
 import { SavedSearchRow } from './SavedSearchRow';
 import { UnavailableListingCard } from './UnavailableListingCard';
@@ -48,19 +46,17 @@ export function SavedScreen(): ReactElement {
   const savedListings = useSavedListings();
   const { items, paging } = savedListings;
   const savedCount = useSavedListingCount();
-  const { data: savedSearches = [], ...searchesQuery } = useGetSavedSearchesQuery();
-  const isOffline = useIsOffline();
+  const { savedSearches, ...searchesQuery } = useSavedSearches();
   const refetchAll = (): Promise<unknown> =>
     Promise.all([savedListings.refetch(), searchesQuery.refetch()]);
   const pullToRefresh = usePullToRefresh(refetchAll);
 
   const header = (
     <View className="gap-3 pb-3">
-      <OfflineBanner message="Some saved items may be missing" />
-      {!isOffline && items !== undefined && (
-        <FailureBanner
-          error={savedListings.error ?? searchesQuery.error}
-          action={{ label: 'Try again', onPress: refetchAll }}
+      {(items !== undefined || savedSearches.length > 0) && (
+        <StaleContentBanner
+          query={{ error: savedListings.error ?? searchesQuery.error, refetch: refetchAll }}
+          offlineMessage="Some saved items may be missing"
         />
       )}
       {savedSearches.length > 0 && (

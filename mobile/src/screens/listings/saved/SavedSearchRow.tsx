@@ -2,50 +2,23 @@ import type { SavedSearch } from '@barsati/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, IconTile, PressableArea, Tag, Text, useToast } from '../../../components/ui';
-import { useIsOffline } from '../../../hooks/device';
+import { IconButton, IconTile, PressableArea, Tag, Text } from '../../../components/ui';
 import {
   useMarkSavedSearchViewedMutation,
   useNewListingCount,
-  useRemoveSavedSearchMutation,
-  useSaveSearch,
+  useRemoveSearch,
 } from '../../../hooks/savedSearches';
 import { getDefaultRadiusKm, useSearchActions } from '../../../hooks/searchCriteria';
 import { describeActiveFilters } from '../../../text/activeFilters';
-import { getFailureMessage } from '../../../text/failureMessages';
 import { joinDetails } from '../../../text/formats';
 import { useOpenListingsTab } from '../useOpenListingsTab';
-
-function RemoveSearchButton({ savedSearch }: { savedSearch: SavedSearch }): ReactElement {
-  const showToast = useToast();
-  const isOffline = useIsOffline();
-  const { saveSearch } = useSaveSearch();
-  const [removeSavedSearch, { isLoading }] = useRemoveSavedSearchMutation();
-
-  async function handlePress(): Promise<void> {
-    const { error } = await removeSavedSearch(savedSearch.id);
-    const undoAction = { label: 'Undo', onPress: () => saveSearch(savedSearch) };
-    if (error === undefined) showToast({ message: 'Alert removed', action: undoAction });
-    else showToast({ tone: 'danger', message: getFailureMessage(error) });
-  }
-
-  return (
-    <IconButton
-      icon="trash-outline"
-      label={`Remove the alert for ${savedSearch.center.name}`}
-      variant="plain"
-      isDisabled={isOffline || isLoading}
-      onPress={handlePress}
-      className="-mr-2"
-    />
-  );
-}
 
 export function SavedSearchRow({ savedSearch }: { savedSearch: SavedSearch }): ReactElement {
   const { id, center, radiusKm, filters } = savedSearch;
   const { setCenter, setRadiusKm, changeFilters } = useSearchActions();
   const openListingsTab = useOpenListingsTab();
   const [markViewed] = useMarkSavedSearchViewedMutation();
+  const { removeSearch, isRemoving } = useRemoveSearch();
   const { count = 0, isLowerBound } = useNewListingCount(savedSearch) ?? {};
   const countLabel = count > 0 && `${count}${isLowerBound ? '+' : ''} new`;
   const criteria = joinDetails([
@@ -85,7 +58,14 @@ export function SavedSearchRow({ savedSearch }: { savedSearch: SavedSearch }): R
           </Text>
         </View>
       </PressableArea>
-      <RemoveSearchButton savedSearch={savedSearch} />
+      <IconButton
+        icon="trash-outline"
+        label={`Remove the alert for ${center.name}`}
+        variant="plain"
+        isDisabled={isRemoving}
+        onPress={() => removeSearch(savedSearch)}
+        className="-mr-2"
+      />
     </View>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Text } from '../../../components/ui';
+import { Card, Text } from './ui';
 
-interface DetailSectionProps {
+interface SectionCardProps {
   title: string;
   badge?: ReactNode;
   children: ReactNode;
 }
 
-export function DetailSection({ title, badge, children }: DetailSectionProps): ReactElement {
+export function SectionCard({ title, badge, children }: SectionCardProps): ReactElement {
   return (
     <Card className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
