@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { PressableArea } from '../../../mobile/src/components/ui';
+import { PressableArea, Text } from '../../../mobile/src/components/ui';
 import type { MapMarker, MapViewProps } from '../../../mobile/src/services/views/nativeViews';
 import {
   fitRegion,
@@ -69,6 +69,7 @@ export function PreviewMapView({
   area,
   onPress,
   isInteractive = true,
+  bottomInset = 0,
   ref,
 }: MapViewProps): ReactElement {
   const [region, setRegion] = useState(initialRegion);
@@ -130,7 +131,7 @@ export function PreviewMapView({
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden screen reports a size of 0.
         if (layout.width > 0 && layout.height > 0)
-          setSize({ width: layout.width, height: layout.height });
+          setSize({ width: layout.width, height: layout.height - bottomInset });
       }}
     >
       {camera && (
@@ -154,8 +155,15 @@ export function PreviewMapView({
               )
             }
           >
-            <SchematicMap camera={camera} size={size} area={area} />
+            <SchematicMap camera={camera} size={size} bottomInset={bottomInset} area={area} />
           </div>
+          {isInteractive && (
+            <View className="pointer-events-none absolute left-4" style={{ bottom: bottomInset }}>
+              <Text variant="caption" color="muted">
+                Schematic map
+              </Text>
+            </View>
+          )}
           {markers.map((marker) => (
             <PreviewMarker key={marker.id} marker={marker} camera={camera} size={size} />
           ))}

@@ -22,12 +22,14 @@ const MAIN_ROAD_PATH = createGridPath(STREET_SLANT);
 
 interface SchematicMapProps {
   camera: Camera;
+  /** Excludes `bottomInset`. */
   size: Size;
+  bottomInset: number;
   area?: MapArea;
 }
 
 /** A repeating street pattern that follows the camera. It shows no real geography. */
-export function SchematicMap({ camera, size, area }: SchematicMapProps): ReactElement {
+export function SchematicMap({ camera, size, bottomInset, area }: SchematicMapProps): ReactElement {
   const colors = useThemeColors();
   const streetColor = useThemeName() === 'dark' ? colors.border : colors.surface;
   const patternId = useId();
@@ -38,7 +40,7 @@ export function SchematicMap({ camera, size, area }: SchematicMapProps): ReactEl
   const areaCenter = area && projectCoordinate(area, camera, size);
 
   return (
-    <svg aria-hidden {...size}>
+    <svg aria-hidden width={size.width} height={size.height + bottomInset}>
       <pattern
         id={patternId}
         patternUnits="userSpaceOnUse"
@@ -61,7 +63,7 @@ export function SchematicMap({ camera, size, area }: SchematicMapProps): ReactEl
           <path d={MAIN_ROAD_PATH} strokeWidth={8} />
         </g>
       </pattern>
-      <rect {...size} fill={`url(#${patternId})`} />
+      <rect width="100%" height="100%" fill={`url(#${patternId})`} />
       {areaCenter && (
         <circle
           cx={areaCenter.x}

@@ -5,6 +5,7 @@ import { seedPhotos } from '../../../dev/factories/photos';
 import { buildStableId } from '../../../dev/factories/values';
 import { admin } from '../../support/admin';
 import { test, type Phone } from '../support/phone';
+import { stallRequests } from '../support/requests';
 
 const CITY = 'Nagpur';
 const POSITION = { latitude: 21.14, longitude: 79.065 };
@@ -100,7 +101,7 @@ test('Map pins, cards and request states', async ({ page, context, phone }) => {
   await phone.waitForText('Zoom in to see places');
   await phone.saveScreenshot('map-too-wide');
 
-  await page.route('**/Listen/**', () => {});
+  await stallRequests(page, '**/Listen/**');
   await phone.press('Zoom in');
   await phone.waitForText('Finding places');
   await phone.saveScreenshot('map-loading');

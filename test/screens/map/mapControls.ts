@@ -3,15 +3,18 @@ import MapView from 'react-native-maps';
 
 import { openTab } from '../../support/interactions';
 
-const MAP_LABEL = 'Map of places';
+export const MAP_LABEL = 'Map of places';
 
 export const getMapProps = () => screen.UNSAFE_getByType(MapView).props;
 export const findPin = (name: string | RegExp) => screen.findByRole('button', { name });
 export const queryPin = (name: string | RegExp) => screen.queryByRole('button', { name });
 
+export const emitMapReady = () => fireEvent(screen.getByLabelText(MAP_LABEL), 'mapReady');
+
 export async function openMap() {
   await openTab('Map');
-  fireEvent(await screen.findByLabelText(MAP_LABEL), 'mapReady');
+  await screen.findByLabelText(MAP_LABEL);
+  emitMapReady();
 }
 
 export async function pressPin(name: string | RegExp) {

@@ -1,6 +1,5 @@
 import { MAX_MAP_LISTINGS, MAX_MAP_SPAN_DEGREES } from '@barsati/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Marker } from 'react-native-maps';
 
 import { seedBlock, seedUser } from '../../../dev/factories/documents';
 import { admin } from '../../support/admin';
@@ -73,14 +72,15 @@ test('a press on the map closes the preview card', async () => {
   expect(screen.queryByText('The room')).not.toBeOnTheScreen();
 });
 
-test('a marker stops tracking view changes after its layout', async () => {
+test('the preview card is still open after a return from Listing Detail', async () => {
   await app.seedListing({ title: 'The room' });
   await launchMap();
-  const pin = await findPin(/The room/);
+  await pressPin(/The room/);
+  await pressLink(/^The room/);
 
-  act(() => pin.findByProps({ collapsable: false }).props.onLayout());
+  await pressButton('Go back');
 
-  await waitFor(() => expect(screen.UNSAFE_getByType(Marker).props.tracksViewChanges).toBe(false));
+  expect(await screen.findByRole('link', { name: /^The room/ })).toBeOnTheScreen();
 });
 
 test('a press on a cluster zooms in until its listings have their own pins', async () => {

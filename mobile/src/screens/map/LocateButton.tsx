@@ -10,7 +10,7 @@ interface LocateButtonProps {
 
 export function LocateButton(props: LocateButtonProps): ReactElement {
   return (
-    <View className="ml-auto shrink rounded-full border border-border bg-surface shadow-floating">
+    <View className="mx-4 self-end rounded-full border border-border bg-surface shadow-floating">
       <Button
         label="Use my location"
         icon="locate-outline"

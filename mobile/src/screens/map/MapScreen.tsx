@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FiltersSheet } from '../../components/search/FiltersSheet';
 import { SearchBar } from '../../components/search/SearchBar';
-import { Screen, Tag, useTabBarInset } from '../../components/ui';
+import { Screen, useTabBarInset } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useMapResults } from '../../hooks/mapListings';
 import { useCurrentSearch } from '../../hooks/searchCriteria';
@@ -18,8 +18,12 @@ import { MapStatus } from './MapStatus';
 import { NoPinsCard } from './NoPinsCard';
 import { PreviewCarousel } from './PreviewCarousel';
 import { SetLocationBanner } from './SetLocationBanner';
+import { StatusPill } from './StatusPill';
 import { useListingMarkers } from './useListingMarkers';
 import { useMapViewport } from './useMapViewport';
+
+/** With the bottom card's own margin, this leaves the provider's logo and legal link uncovered. */
+const ATTRIBUTION_CLEARANCE = 18;
 
 export function MapScreen(): ReactElement {
   const { views } = useServices();
@@ -61,6 +65,7 @@ export function MapScreen(): ReactElement {
         markers={markers}
         area={isCenteredOnUser ? { ...center, radiusKm: APPROXIMATE_AREA_RADIUS_KM } : undefined}
         onPress={clearSelection}
+        bottomInset={tabBarInset}
       />
       <View
         pointerEvents="box-none"
@@ -73,15 +78,14 @@ export function MapScreen(): ReactElement {
       </View>
       <View
         pointerEvents="box-none"
-        className="absolute inset-x-0 -mb-3"
-        style={{ bottom: tabBarInset }}
+        className="absolute inset-x-0"
+        style={{ bottom: tabBarInset + ATTRIBUTION_CLEARANCE }}
       >
-        <View pointerEvents="box-none" className="flex-row items-end gap-2 px-4">
-          {selectedListings.length > 1 && (
-            <Tag tone="primary" label={`${selectedListings.length} places here`} />
-          )}
+        {selectedListings.length > 1 ? (
+          <StatusPill text={`${selectedListings.length} places here`} />
+        ) : (
           <LocateButton isBusy={isLocating} onPress={centerOnUser} />
-        </View>
+        )}
         {renderBottomCard()}
       </View>
       <FiltersSheet isOpen={areFiltersOpen} onClose={() => setAreFiltersOpen(false)} />

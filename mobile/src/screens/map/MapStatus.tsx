@@ -1,28 +1,10 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
 
 import { StaleContentBanner } from '../../components/states/StaleContentBanner';
-import { Text } from '../../components/ui';
 import { useIsOffline } from '../../hooks/device';
 import type { MapResults } from '../../hooks/mapListings';
 import { formatCount } from '../../text/formats';
-import { useThemeColors } from '../../theme';
-
-function StatusPill({ text, isBusy = false }: { text: string; isBusy?: boolean }): ReactElement {
-  const colors = useThemeColors();
-  return (
-    <View
-      accessible
-      role="status"
-      className="min-h-9 flex-row items-center gap-2 self-center rounded-photo border border-border bg-surface px-3.5 py-1.5 shadow-floating"
-    >
-      {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
-      <Text variant="caption" className="shrink text-center">
-        {text}
-      </Text>
-    </View>
-  );
-}
+import { StatusPill } from './StatusPill';
 
 function describeTruncation(listingCount: number): string {
   return listingCount === 0

@@ -26,23 +26,29 @@ export function DeviceMapView({
   area,
   onPress,
   isInteractive = true,
+  bottomInset = 0,
   ref,
 }: MapViewProps): ReactElement {
   const themeName = useThemeName();
   const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
-  const isReadyRef = useRef(false);
   const pendingRegionRef = useRef<Region>(null);
   const debounceTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [lastRegion, setLastRegion] = useState(() => toNativeRegion(initialRegion));
+  // Each theme has its own native map, which reports onMapReady again.
+  const [readyThemeName, setReadyThemeName] = useState<string>();
+  const isReady = readyThemeName === themeName;
+  // Android throws a NullPointerException when mapPadding changes between layout and onMapReady.
+  const mapPadding =
+    isReady && bottomInset > 0 ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined;
 
   useEffect(() => () => clearTimeout(debounceTimerRef.current), []);
 
   useImperativeHandle(ref, () => ({
     moveTo: (region) => {
       // The native map ignores camera commands until onMapReady.
-      if (!isReadyRef.current) {
+      if (!isReady) {
         pendingRegionRef.current = toNativeRegion(region);
         return;
       }
@@ -55,7 +61,7 @@ export function DeviceMapView({
   }));
 
   function handleMapReady(): void {
-    isReadyRef.current = true;
+    setReadyThemeName(themeName);
     if (pendingRegionRef.current) mapRef.current?.animateToRegion(pendingRegionRef.current, 1);
     pendingRegionRef.current = null;
   }
@@ -85,6 +91,7 @@ export function DeviceMapView({
         style={StyleSheet.absoluteFill}
         userInterfaceStyle={themeName}
         initialRegion={lastRegion}
+        mapPadding={mapPadding}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
         rotateEnabled={false}

@@ -43,6 +43,11 @@ export interface MapViewProps {
   onPress?: (point: { lat: number; lng: number }) => void;
   /** Defaults to true. When false, touches reach the parent. */
   isInteractive?: boolean;
+  /**
+   * The height in points that other views cover at the bottom. The provider's logo and legal link
+   * are drawn above it, and every region describes the area above it.
+   */
+  bottomInset?: number;
   ref?: Ref<MapViewHandle>;
 }
 
