@@ -1,6 +1,23 @@
-import { describeBudgetMatch, describeTagMatch, formatMoveIn } from './requirementText';
+import {
+  describeAuthor,
+  describeBudgetMatch,
+  describeTagMatch,
+  formatMoveIn,
+} from './requirementText';
 
 const budget = { min: 6000, max: 9000 };
+
+test.each([
+  ['female', 'student', 'Woman, student'],
+  ['female', 'other', 'Woman'],
+  [null, 'professional', 'Professional'],
+  [null, null, ''],
+] as const)(
+  'describes an author with gender %s and occupation %s',
+  (gender, occupation, expectedText) => {
+    expect(describeAuthor({ gender }, { occupation })).toBe(expectedText);
+  },
+);
 
 test.each([
   [['veg', 'early_sleeper'], ['veg', 'wfh'], '1 of 3 habits in common'],
@@ -31,6 +48,8 @@ test.each([
 test.each([
   ['active', '2027-02-02', '2 Feb'],
   ['active', '2027-02-01', 'Now'],
+  ['active', '2028-01-31', '31 Jan'],
+  ['active', '2028-02-10', '10 Feb 2028'],
   ['closed', '2027-01-15', '15 Jan'],
 ] as const)(
   'formats the move-in of a requirement that is %s with date %s on 1 Feb',

@@ -7,17 +7,22 @@ import {
   type Profile,
   type Requirement,
 } from '@barsati/domain';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { parseISO } from 'date-fns/parseISO';
 
-import { formatCount, formatShortDate, joinDetails } from './formats';
+import { formatCount, formatLongDate, formatShortDate } from './formats';
 import { GENDER_LABELS, OCCUPANCY_LABELS, OCCUPATION_LABELS, PROPERTY_TYPE_LABELS } from './labels';
 
-/** "Woman · Student". The occupation "Other" is left out, so the result can be empty. */
-export function describeAuthor({ gender }: Requirement, profile: Profile | undefined): string {
+/** "Woman, student". The occupation "Other" is left out, so the result can be empty. */
+export function describeAuthor(
+  { gender }: Pick<Requirement, 'gender'>,
+  profile: Pick<Profile, 'occupation'> | undefined,
+): string {
+  const genderLabel = gender === null ? '' : GENDER_LABELS[gender].label;
   const occupation = profile?.occupation ?? 'other';
-  return joinDetails([
-    gender && GENDER_LABELS[gender].label,
-    occupation !== 'other' && OCCUPATION_LABELS[occupation].label,
-  ]);
+  if (occupation === 'other') return genderLabel;
+  const occupationLabel = OCCUPATION_LABELS[occupation].label;
+  return gender === null ? occupationLabel : `${genderLabel}, ${occupationLabel.toLowerCase()}`;
 }
 
 /** "Wants a PG near BTM Layout, Jayanagar" */
@@ -35,13 +40,15 @@ export function formatLocalities({ localities }: Requirement): string {
   return localities.map(({ name }) => name).join(', ');
 }
 
-/** An active requirement whose date has come reads "Now". */
+/** An active requirement whose date has come reads "Now". A date a year or more away has its year. */
 export function formatMoveIn(
   { status, moveInDate }: Pick<Requirement, 'status' | 'moveInDate'>,
   today: string,
   formatDate = formatShortDate,
 ): string {
-  return status === 'active' && moveInDate <= today ? 'Now' : formatDate(moveInDate);
+  if (status === 'active' && moveInDate <= today) return 'Now';
+  const isWithinOneYear = differenceInYears(parseISO(moveInDate), parseISO(today)) === 0;
+  return isWithinOneYear ? formatDate(moveInDate) : formatLongDate(moveInDate);
 }
 
 export function describeTagMatch(viewer: MatchViewer, post: MatchPost): string {

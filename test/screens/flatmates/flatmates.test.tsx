@@ -129,6 +129,17 @@ describe('Requirement Detail', () => {
     expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   });
 
+  test("links to the author's public profile", async () => {
+    await seedSeeker('Kabir');
+    await openFlatmates();
+    await pressLink(/Kabir/);
+
+    await pressLink(/^Posted by Kabir/);
+
+    expect(await screen.findByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Kabir' })).toBeOnTheScreen();
+  });
+
   test('opens offline from a loaded card', async () => {
     await seedSeeker('Kabir', { note: 'Near the metro' });
     await openFlatmates();
@@ -208,4 +219,14 @@ test('People looking nearby lists those who fit the distance, rent, type and gen
   await pressButton('People looking nearby');
 
   await waitForCards(['Ishita']);
+});
+
+test('Listing Detail scores its lifestyle preferences and rent with the same formula', async () => {
+  await app.seedListing({ title: 'The room', rent: 8000, lifestylePrefs: ['veg', 'wfh'] });
+  await app.launchAsNewUser({ lifestyleTags: ['veg', 'tidy'], settings: { budgetMax: 9000 } });
+
+  await pressLink(/^The room/);
+
+  expect(await screen.findByRole('img', { name: '60% match' })).toBeOnTheScreen();
+  expect(screen.getByText('Within your budget')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { seedUser } from '../../../dev/factories/documents';
 import { admin } from '../../support/admin';
+import { dropNextResponse } from '../../support/dropNextResponse';
 import {
   enterText,
   openMeRow,
@@ -62,17 +63,6 @@ async function readRequirements(user: { id: string }) {
   return docs.map((snapshot) => snapshot.data());
 }
 
-/** The next call of `functionName` reaches the server, and its response is lost. */
-function dropNextResponse(functionName: string) {
-  const originalFetch = globalThis.fetch;
-  globalThis.fetch = async (input, init) => {
-    const response = await originalFetch(input, init);
-    if (!String(input).endsWith(`/${functionName}`)) return response;
-    globalThis.fetch = originalFetch;
-    throw new TypeError('Network request failed');
-  };
-}
-
 describe('Post Requirement', () => {
   test("publishes with the profile's tags and budget, opens My Requirements and asks for push", async () => {
     const user = await openForm();
@@ -129,6 +119,19 @@ describe('Post Requirement', () => {
     await pressButton('Keep editing');
 
     expect(await screen.findByDisplayValue('Near the metro')).toBeOnTheScreen();
+  });
+
+  test('opens offline before own requirements have loaded, and publishes after a reconnect', async () => {
+    await app.launchAsNewUser({ settings: { budgetMin: 6000, budgetMax: 9000 } });
+    await openTab('Flatmates');
+    app.setOffline(true);
+    await pressButton('Post a requirement');
+    await fillRequiredFields();
+
+    app.setOffline(false);
+    await pressButton('Publish');
+
+    expect(await screen.findByText('1 of 3 active')).toBeOnTheScreen();
   });
 
   test('states the limit before the form', async () => {

@@ -7,7 +7,7 @@ export function RequirementCardSkeleton(): ReactElement {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Skeleton className="h-13 w-13 rounded-full" />
+        <Skeleton className="h-11 w-11 rounded-full" />
         <View className="flex-1 gap-2">
           <Skeleton className="h-4 w-1/2 rounded-full" />
           <Skeleton className="h-3 w-3/4 rounded-full" />

@@ -37,7 +37,7 @@ export function RequirementFallback({ detail }: { detail: RequirementDetail }): 
     <EmptyState
       illustration="people"
       title="This post is no longer available"
-      message="The requirement has been taken down."
+      message="It has been taken down."
     >
       <Button
         label="See other people"

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { LoadingState } from '../../../components/states/LoadingState';
 import { Button, EmptyState, Screen, ScreenHeader, useToast } from '../../../components/ui';
+import { useIsOffline } from '../../../hooks/device';
 import { usePushPermissionRequest } from '../../../hooks/push';
 import {
   useActiveRequirementCount,
@@ -38,16 +39,21 @@ export function PostRequirementScreen({
 }: ScreenProps<'PostRequirement'>): ReactElement {
   const showToast = useToast();
   const requestPushPermission = usePushPermissionRequest();
+  const isOffline = useIsOffline();
   const defaultValues = usePrefilledValues();
   const ownRequirementsQuery = useGetOwnRequirementsQuery();
   const activeCount = useActiveRequirementCount();
   const [publishRequirement, mutation] = usePublishRequirementMutation();
   const [requirementId] = useState(randomUUID);
 
+  // The server enforces the limit too, so a count that cannot load does not withhold the form.
+  const canOpenForm =
+    activeCount === undefined
+      ? isOffline || ownRequirementsQuery.isError
+      : activeCount < MAX_ACTIVE_REQUIREMENTS;
   // Once open, the form stays open, so that a later change of `activeCount` discards no input.
   const [isFormOpen, setIsFormOpen] = useState(false);
-  if (!isFormOpen && activeCount !== undefined && activeCount < MAX_ACTIVE_REQUIREMENTS)
-    setIsFormOpen(true);
+  if (canOpenForm && !isFormOpen) setIsFormOpen(true);
 
   const openMyRequirements = (): void => navigation.popTo('MyRequirements');
 
