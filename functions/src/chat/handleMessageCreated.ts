@@ -13,6 +13,7 @@ import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
 import { hasBlockBetween } from '../core/blocks';
 import type { ServerContext } from '../core/context';
+import { retryOnConflict } from '../core/preconditions';
 import { findActiveProfile } from '../core/profiles';
 import { buildPushReceipt, getPushReceiptRef } from '../notifications/pushReceipts';
 import { sendPush } from '../notifications/sendPush';
@@ -45,11 +46,11 @@ function recordMessage(
 ): Promise<RecordedMessage | null> {
   const conversationRef = firestore.doc(getConversationPath(conversationId));
 
-  return firestore.runTransaction(async (transaction) => {
+  return retryOnConflict(async () => {
     const [conversationSnapshot, messageSnapshot, receipt] = await Promise.all([
-      transaction.get(conversationRef),
-      transaction.get(firestore.collection(getMessagesPath(conversationId)).doc(messageId)),
-      transaction.get(getPushReceiptRef(conversationRef, messageId)),
+      conversationRef.get(),
+      firestore.collection(getMessagesPath(conversationId)).doc(messageId).get(),
+      getPushReceiptRef(conversationRef, messageId).get(),
     ]);
     if (receipt.exists || !conversationSnapshot.exists || !messageSnapshot.exists) return null;
 
@@ -67,8 +68,11 @@ function recordMessage(
       fields.lastMessage = { id: message.id, senderId: message.senderId, body: message.body };
       fields.lastMessageAt = createdAt;
     }
-    transaction.update(conversationRef, fields);
-    transaction.set(receipt.ref, buildPushReceipt(getCurrentTime()));
+    await firestore
+      .batch()
+      .update(conversationRef, fields, { lastUpdateTime: conversationSnapshot.updateTime })
+      .create(receipt.ref, buildPushReceipt(getCurrentTime()))
+      .commit();
     return { conversation, message, isUnread: compareTimestamps(createdAt, lastReadAt) > 0 };
   });
 }

@@ -6,6 +6,7 @@ import {
 } from '@barsati/domain';
 
 import type { ServerContext } from '../core/context';
+import { retryOnConflict } from '../core/preconditions';
 import { RefusalError } from '../core/refusal';
 import { parseOwnConversation } from './conversations';
 import { compareTimestamps, getTimestamp } from './timestamps';
@@ -18,10 +19,11 @@ export async function markConversationRead(
 ): Promise<void> {
   const messageRef = firestore.collection(getMessagesPath(conversationId)).doc(lastReadMessageId);
 
-  await firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(firestore.doc(getConversationPath(conversationId)));
+  // The message's trigger runs at the same moment, and two transactions would deadlock.
+  await retryOnConflict(async () => {
+    const snapshot = await firestore.doc(getConversationPath(conversationId)).get();
     const conversation = parseOwnConversation(snapshot, userId);
-    const message = await transaction.get(messageRef);
+    const message = await messageRef.get();
     if (!message.exists) {
       throw new RefusalError('message_not_found', `${messageRef.path} is missing`);
     }
@@ -31,6 +33,9 @@ export async function markConversationRead(
     if (compareTimestamps(lastReadAt, getTimestamp(snapshot, lastReadField)) <= 0) return;
 
     const unreadFields = await computeUnreadFields(firestore, conversation, userId, lastReadAt);
-    transaction.update(snapshot.ref, { ...unreadFields, [lastReadField]: lastReadAt });
+    await snapshot.ref.update(
+      { ...unreadFields, [lastReadField]: lastReadAt },
+      { lastUpdateTime: snapshot.updateTime },
+    );
   });
 }

@@ -12,9 +12,8 @@ import {
 } from 'firebase-admin/firestore';
 
 /**
- * Recounts the messages that `readerId` received after `lastReadAt`. The caller's transaction on
- * the conversation orders the recounts. The query stays outside it, because its range lock would
- * delay new messages, and each of those causes its own recount.
+ * Recounts the messages that `readerId` received after `lastReadAt`. The caller's precondition on
+ * the conversation orders the recounts, and a message that arrives later causes its own.
  */
 export async function computeUnreadFields(
   firestore: Firestore,

@@ -15,7 +15,7 @@ const MAX_CONFLICT_COUNT = 200;
  * Repeats `operation`, a read followed by a write with a precondition, until the precondition
  * holds. It takes no lock, whereas concurrent transactions on one document time out.
  */
-export async function retryOnConflict(operation: () => Promise<void>): Promise<void> {
+export async function retryOnConflict<Result>(operation: () => Promise<Result>): Promise<Result> {
   for (let conflictCount = 0; ; conflictCount += 1) {
     try {
       return await operation();
