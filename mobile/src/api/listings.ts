@@ -39,7 +39,7 @@ export type RentGuideArea = Pick<Listing, 'lat' | 'lng' | 'propertyType'>;
 
 interface ListingPageRequest {
   bounds: Bounds;
-  /** Firestore applies only the type and the rent of these. */
+  /** Firestore applies only the rent, a single type and a single furnishing of these. */
   filters: ListingFilters;
   publishedAfter?: number;
   /** Applied on the phone to each candidate. */
@@ -84,6 +84,9 @@ function buildSearchQuery(
   ];
   if (filters.propertyTypes.length === 1) {
     constraints.push(where('propertyType', '==', filters.propertyTypes[0]));
+  }
+  if (filters.furnishings.length === 1) {
+    constraints.push(where('furnishing', '==', filters.furnishings[0]));
   }
   if (publishedAfter !== undefined) {
     constraints.push(where('publishedAt', '>', Timestamp.fromMillis(publishedAfter)));

@@ -3,6 +3,8 @@ import {
   collection,
   deleteDoc,
   doc,
+  getCountFromServer,
+  limit,
   orderBy,
   query,
   serverTimestamp,
@@ -13,7 +15,7 @@ import { z } from 'zod';
 
 import type { FirebaseClients } from './clients';
 import { createListingsApi } from './listings';
-import { watchDocuments, type Subscription } from './reads';
+import { fetchDocuments } from './reads';
 import { applyTimeout } from './timeout';
 
 const savedListingIdSchema = z
@@ -35,8 +37,8 @@ export interface SavedListingChange {
 }
 
 export interface SavedListingsApi {
-  /** The most recently saved first. */
-  watchSavedListingIds: (userId: string) => Subscription<string[]>;
+  /** The most recently saved first. It costs two reads while `knownIds` is current. */
+  fetchSavedListingIds: (userId: string, knownIds: string[]) => Promise<string[]>;
   fetchSavedListingPage: (listingIds: string[], startIndex: number) => Promise<SavedListingPage>;
   setListingSaved: (userId: string, change: SavedListingChange) => Promise<void>;
 }
@@ -46,15 +48,20 @@ export function createSavedListingsApi(clients: FirebaseClients): SavedListingsA
   const { fetchListing } = createListingsApi(clients);
 
   return {
-    watchSavedListingIds: (userId) =>
-      watchDocuments(
-        query(
-          collection(firestore, 'savedListings'),
-          where('userId', '==', userId),
-          orderBy('createdAt', 'desc'),
-        ),
-        savedListingIdSchema,
-      ),
+    async fetchSavedListingIds(userId, knownIds) {
+      const savesQuery = query(
+        collection(firestore, 'savedListings'),
+        where('userId', '==', userId),
+        orderBy('createdAt', 'desc'),
+      );
+      const [[newestId], aggregate] = await Promise.all([
+        fetchDocuments(query(savesQuery, limit(1)), savedListingIdSchema),
+        applyTimeout(getCountFromServer(savesQuery)),
+      ]);
+      // A save on another phone changes the newest id, and a removal changes the count.
+      const isUnchanged = newestId === knownIds[0] && aggregate.data().count === knownIds.length;
+      return isUnchanged ? knownIds : fetchDocuments(savesQuery, savedListingIdSchema);
+    },
     async fetchSavedListingPage(listingIds, startIndex) {
       const endIndex = startIndex + PAGE_SIZE;
       // The rules deny a whole `documentId() in` query when one of its listings is not active.

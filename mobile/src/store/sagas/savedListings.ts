@@ -1,9 +1,12 @@
-import { all } from 'typed-redux-saga';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { all, put, race, select, take, takeLatest, type SagaGenerator } from 'typed-redux-saga';
 import { z } from 'zod';
 
+import { savedListingEndpoints } from '../endpoints/savedListings';
+import { connectionRenewed } from '../slices/device';
 import { savedListingIdsReceived, selectConfirmedSavedListingIds } from '../slices/savedListings';
 import type { AccountFeature } from './accountFeature';
-import { forwardSubscription } from './consumeSubscription';
+import { retryUntilAnswered } from './retryUntilAnswered';
 import { persistCache, restoreState, type StoredState } from './storedState';
 
 const storedListingIds: StoredState<string[]> = {
@@ -13,15 +16,27 @@ const storedListingIds: StoredState<string[]> = {
   createRestoreAction: savedListingIdsReceived,
 };
 
+const isRefreshTrigger = isAnyOf(
+  connectionRenewed,
+  savedListingEndpoints.setListingSaved.matchFulfilled,
+);
+
 export const savedListingsFeature: AccountFeature = {
   restore: (userId) => restoreState(userId, storedListingIds),
   *run(userId, { backend }) {
+    function* refreshIds(): SagaGenerator<void> {
+      const knownIds = yield* select(selectConfirmedSavedListingIds);
+      const outcome = yield* retryUntilAnswered(() =>
+        backend.savedListings.fetchSavedListingIds(userId, knownIds),
+      );
+      if ('result' in outcome) yield* put(savedListingIdsReceived(outcome.result));
+    }
+
+    // A finished save cancels a running refresh, whose reply could be older than the save.
+    yield* takeLatest(isRefreshTrigger, refreshIds);
     yield* all([
       persistCache(userId, storedListingIds),
-      forwardSubscription(
-        backend.savedListings.watchSavedListingIds(userId),
-        savedListingIdsReceived,
-      ),
+      race([refreshIds(), take(isRefreshTrigger)]),
     ]);
   },
 };

@@ -23,10 +23,7 @@ export const savedListingsSlice = createSlice({
   initialState,
   reducers: {
     savedListingIdsReceived(state, { payload: listingIds }: PayloadAction<string[]>) {
-      // A listener also reports unacknowledged writes, so those listings keep their confirmed state.
-      state.confirmedIds = Object.values(state.pendingChanges)
-        .map(({ listingId }) => ({ listingId, isSaved: state.confirmedIds.includes(listingId) }))
-        .reduce(applyChange, listingIds);
+      state.confirmedIds = listingIds;
     },
   },
   extraReducers(builder) {

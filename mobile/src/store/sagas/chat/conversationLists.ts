@@ -11,7 +11,7 @@ import {
   totalUnreadCountReceived,
 } from '../../slices/conversations';
 import { forwardSubscription } from '../consumeSubscription';
-import { retryUntilAnswered } from './retryUntilAnswered';
+import { retryUntilAnswered } from '../retryUntilAnswered';
 import { runOnChange } from './runOnChange';
 
 /** A page raises the listener's limit. With cursors, a reordered conversation could repeat or vanish. */

@@ -15,7 +15,7 @@ import {
 import { selectConversation } from '../../slices/threads';
 import { saveValue } from '../../storage';
 import { runAndLogError } from '../runAndLogError';
-import { retryUntilAnswered } from './retryUntilAnswered';
+import { retryUntilAnswered } from '../retryUntilAnswered';
 import { storedQueue } from './storedChat';
 
 function* saveQueue(userId: string): SagaGenerator<void> {

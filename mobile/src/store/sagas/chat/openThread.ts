@@ -13,7 +13,7 @@ import {
   selectThread,
 } from '../../slices/threads';
 import { forwardSubscription } from '../consumeSubscription';
-import { attemptRequest, retryUntilAnswered, waitUntilOnline } from './retryUntilAnswered';
+import { attemptRequest, retryUntilAnswered, waitUntilOnline } from '../retryUntilAnswered';
 import { runOnChange } from './runOnChange';
 
 const LEASE_RENEWAL_INTERVAL_MS = (2 * OPEN_THREAD_LEASE_MS) / 3;

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@barsati/domain';
 import { call, delay, race, select, take, type SagaGenerator } from 'typed-redux-saga';
 
-import { toFailure, type Failure, type FailureReason } from '../../../api/failure';
-import { connectionRenewed, offlineChanged, selectIsOffline } from '../../slices/device';
+import { toFailure, type Failure, type FailureReason } from '../../api/failure';
+import { connectionRenewed, offlineChanged, selectIsOffline } from '../slices/device';
 
 const MIN_RETRY_DELAY_MS = SECOND_MS / 2;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
@@ -18,7 +18,7 @@ export function* attemptRequest<Result>(
     return yield* call(async () => ({ result: await sendRequest() }));
   } catch (error) {
     const failure = toFailure(error);
-    if (failure.reason === 'unknown') console.error('Unexpected chat request error', error);
+    if (failure.reason === 'unknown') console.error('Unexpected request error', error);
     return { failure };
   }
 }
