@@ -5,13 +5,19 @@ import {
   getListingPath,
   HOUR_MS,
   LISTING_CONFIRMATION_AGE_MS,
+  LISTING_EXPIRY_AGE_MS,
   MINUTE_MS,
   type Conversation,
   type Listing,
 } from '@barsati/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { seedConversation, seedMessage, type AdminClients } from '../factories/documents';
+import {
+  seedConversation,
+  seedListing,
+  seedMessage,
+  type AdminClients,
+} from '../factories/documents';
 import { seedSavedListings, seedSavedSearch } from '../factories/saved';
 import { buildStableId } from '../factories/values';
 import { TEST_LOGINS } from './users';
@@ -51,7 +57,7 @@ export async function writeChat(
   return conversation;
 }
 
-/** Gives the test logins chats, visits, saved items and a listing to confirm. */
+/** Gives the test logins chats, visits, saved items and listings to confirm and reopen. */
 export async function writeActivity(admin: AdminClients, listings: Listing[]): Promise<void> {
   const [room, pg, flat] = listings.filter((listing) => listing.ownerId === poster.id);
   const otherRoom = listings.find((listing) => listing.ownerId !== poster.id);
@@ -102,4 +108,11 @@ export async function writeActivity(admin: AdminClients, listings: Listing[]): P
   await admin.firestore
     .doc(getListingPath(flat.id))
     .update({ createdAt: publishedAt, publishedAt, confirmedAt: publishedAt });
+  await seedListing(admin, {
+    ownerId: poster.id,
+    title: 'Garden room for a short stay',
+    photos: flat.photos,
+    status: 'expired',
+    publishedAt: currentTime - LISTING_EXPIRY_AGE_MS - DAY_MS,
+  });
 }

@@ -54,7 +54,7 @@ test('acceptance 10: offline, Publish is disabled and reopening the wizard resto
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Sunny room');
   expect(getPhotoCount()).toBe(1);
   await pressButton('Back');
-  expect(await screen.findByLabelText('Rent per month')).toHaveDisplayValue('14500');
+  expect(await screen.findByLabelText('Rent per month')).toHaveDisplayValue('14,500');
 });
 
 test('acceptance 11: a user with 5 active listings is told at step 1 and cannot publish a sixth', async () => {

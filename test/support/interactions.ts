@@ -5,7 +5,7 @@ import { findUnlabelledControls } from './accessibility';
 type Name = string | RegExp;
 
 /** Presses the control once it is enabled, after checking that every control has a role and a label. */
-export async function pressControl(role: string, name: Name) {
+async function pressControl(role: string, name: Name) {
   const control = await screen.findByRole(role, { name, disabled: false });
   expect(findUnlabelledControls()).toEqual([]);
   fireEvent.press(control);

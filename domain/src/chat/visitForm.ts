@@ -12,4 +12,3 @@ export const visitFormSchema = z
     path: ['time'],
     error: `Choose a future time in the next ${MAX_VISIT_LEAD_DAYS} days`,
   });
-export type VisitFormOutput = z.output<typeof visitFormSchema>;

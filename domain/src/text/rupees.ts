@@ -41,6 +41,12 @@ export function formatRupees(amount: number): string {
   return `₹${indianNumberFormat.format(amount)}`;
 }
 
+/** Regroups a typed amount, such as "12k" as "12,000". Any other text is returned unchanged. */
+export function formatTypedAmount(text: string): string {
+  const amount = parseRupeeAmount(text);
+  return amount === null ? text : indianNumberFormat.format(amount);
+}
+
 export function formatRupeeRange(min: number, max: number): string {
   return min === max ? formatRupees(min) : `${formatRupees(min)} – ${formatRupees(max)}`;
 }

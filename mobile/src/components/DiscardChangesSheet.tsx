@@ -1,4 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmationSheet } from './ui';
@@ -7,7 +13,12 @@ import { ConfirmationSheet } from './ui';
 export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }): ReactElement {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({ data }) => setPendingAction(data.action));
+  const route = useRoute();
+  usePreventRemove(hasChanges, ({ data }) => {
+    setPendingAction(data.action);
+    // A sheet shows only on the focused screen.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+  });
 
   function discardChanges(): void {
     if (pendingAction !== null) navigation.dispatch(pendingAction);

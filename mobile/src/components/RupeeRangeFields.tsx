@@ -5,9 +5,7 @@ import { View } from 'react-native';
 import { Field, FormTextField, Text } from './ui';
 
 const RUPEE_INPUT_PROPS = {
-  prefix: '₹',
-  keyboardType: 'number-pad',
-  returnKeyType: 'done',
+  isRupeeAmount: true,
   isLabelHidden: true,
   className: 'flex-1',
 } as const;

@@ -34,7 +34,10 @@ export async function createPhone(page: Page) {
       await page.getByRole(role, { name, exact: true }).first().click();
     },
     async enterText(label: string, text: string) {
-      await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+      const input = page.getByRole('textbox', { name: label, exact: true });
+      // Focus removes an amount's digit grouping, which would undo the selection that fill() makes.
+      await input.focus();
+      await input.fill(text);
     },
     openTab: (name: string) => phone.press(new RegExp(`^${name}`), 'tab'),
     getText: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).last(),

@@ -3,9 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { seedBlock } from '../../../dev/factories/documents';
-import { RequestError } from '../../../mobile/src/api/failure';
 import { admin } from '../../support/admin';
 import { connectAs } from '../../support/clients';
+import { dropNextResponse } from '../../support/dropNextResponse';
 import { pressButton, pressLink } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
 import {
@@ -121,14 +121,10 @@ test('accepting a proposal that has since changed fails and says so', async () =
 });
 
 test('retrying a proposal whose reply was lost keeps the acceptance that followed it', async () => {
-  const { backend, respondAsOwner, readVisit } = await openProposedVisit();
+  const { respondAsOwner, readVisit } = await openProposedVisit();
   await pressButton('Propose another time');
   await chooseVisitTime(getVisitTime(3));
-  const { callFunction } = backend;
-  jest.spyOn(backend, 'callFunction').mockImplementationOnce(async (name, payload) => {
-    await callFunction(name, payload);
-    throw new RequestError({ reason: 'network' }, `Dropped the reply of ${name}`);
-  });
+  dropNextResponse('proposeVisit');
   await pressButton('Propose new time');
   await screen.findByText(/^We couldn't reach Barsati/);
   await respondAsOwner('accepted');

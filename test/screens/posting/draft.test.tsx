@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { connectAs } from '../../support/clients';
+import { dropNextResponse } from '../../support/dropNextResponse';
 import { enterText, openMeRow, pressButton } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
 import { fillWizard, publishDraft, waitForStep } from '../../support/wizard';
@@ -86,15 +87,9 @@ test("sign-out removes the account's photo files", async () => {
 test('a publish that is repeated after a lost reply leaves one listing with the later edit', async () => {
   const user = await app.launchAsNewUser();
   await fillWizard(app, { title: 'First title' });
-  const sendRequest = globalThis.fetch;
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (input, init) => {
-    const response = await sendRequest(input, init);
-    if (String(input).endsWith('/publishListing')) throw new TypeError('Network request failed');
-    return response;
-  });
+  dropNextResponse('publishListing');
   await pressButton('Publish');
   await screen.findByText(/^We couldn't reach Barsati/);
-  fetchSpy.mockRestore();
 
   await enterText('Title', 'Second title');
   await publishDraft();

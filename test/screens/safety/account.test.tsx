@@ -4,9 +4,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { seedBlock, seedUser } from '../../../dev/factories/documents';
-import { RequestError } from '../../../mobile/src/api/failure';
 import { admin } from '../../support/admin';
 import { connectAs } from '../../support/clients';
+import { dropNextResponse } from '../../support/dropNextResponse';
 import { openMeRow, openTab, pressButton, pressLink } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
 
@@ -146,13 +146,9 @@ describe('account', () => {
 
   test('deletion clears the phone when the reply is lost', async () => {
     const user = await seedUser(admin);
-    const backend = await app.launch(user);
+    await app.launch(user);
     await app.waitForStoredText(user, 'profile', user.name);
-    const { callFunction } = backend;
-    backend.callFunction = async (name, payload) => {
-      await callFunction(name, payload);
-      throw new RequestError({ reason: 'network' }, `The reply of ${name} was dropped`);
-    };
+    dropNextResponse('deleteAccount');
 
     await openMeRow('Delete account');
     await pressButton('Delete my account');

@@ -39,6 +39,7 @@ interface RentGuideCardProps {
   /** Marked on the bar. Null shows the range alone. */
   rent: number | null;
   excludedListingId?: string;
+  className?: string;
 }
 
 /** Renders nothing until enough comparable listings have loaded. */
@@ -46,13 +47,14 @@ export function RentGuideCard({
   subject,
   rent,
   excludedListingId,
+  className = '',
 }: RentGuideCardProps): ReactElement | null {
   const guide = useRentGuide(subject, excludedListingId);
   if (guide === null) return null;
   const { min, median, max, sampleCount } = guide;
 
   return (
-    <Card className="gap-3">
+    <Card className={`gap-3 ${className}`}>
       <View>
         <Text role="heading" variant="heading">
           Rents nearby

@@ -42,7 +42,12 @@ export function ConfirmationSheet({
         isDisabled={isConfirmDisabled}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+      <Button
+        label={cancelLabel}
+        variant="secondary"
+        isDisabled={isBusy}
+        onPress={sheetProps.onClose}
+      />
     </>
   );
   return (

@@ -38,7 +38,7 @@ interface ScreenProps {
   scrollRef?: Ref<ComponentRef<typeof KeyboardAwareScrollView>>;
 }
 
-/** On a tab that is not `isScrollable`, pad the list with `useTabBarInset()`. */
+/** A screen that is not `isScrollable` pads its list with `useListPadding()`. */
 export function Screen({
   children,
   header,
@@ -87,9 +87,7 @@ export function Screen({
         keyboardVerticalOffset={-insets.bottom}
         style={{ flex: 1 }}
       >
-        <View className={`flex-1 ${className}`} style={{ marginBottom: isTab ? 0 : bottomInset }}>
-          {children}
-        </View>
+        <View className={`flex-1 ${className}`}>{children}</View>
         {hasFooter && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     );

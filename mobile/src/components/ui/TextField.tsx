@@ -1,3 +1,4 @@
+import { formatTypedAmount } from '@barsati/domain';
 import {
   startTransition,
   useContext,
@@ -16,6 +17,8 @@ import { InputBorder } from './InputBorder';
 import { IsInsideSheetContext } from './sheetContext';
 import { Text } from './Text';
 
+const NUMBER_PAD_PROPS = { keyboardType: 'number-pad', returnKeyType: 'done' } as const;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
@@ -23,7 +26,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   isLabelHidden?: boolean;
   error?: string;
   hint?: string;
-  prefix?: string;
+  /** Adds ₹ and the number pad, and shows the amount with grouped digits while not focused. */
+  isRupeeAmount?: boolean;
   icon?: IconName;
   /** Shows a character counter. Longer text is kept, for the form's schema to reject. */
   maxLength?: number;
@@ -37,7 +41,7 @@ export function TextField({
   isLabelHidden,
   error,
   hint,
-  prefix,
+  isRupeeAmount = false,
   icon,
   maxLength,
   multiline,
@@ -77,15 +81,15 @@ export function TextField({
       <View className="flex-row items-center gap-2 rounded-input bg-surface px-4">
         <InputBorder isFocused={isFocused} hasError={Boolean(error)} />
         {icon && <Icon name={icon} color="muted" />}
-        {prefix !== undefined && (
+        {isRupeeAmount && (
           <Text variant="label" color="muted">
-            {prefix}
+            ₹
           </Text>
         )}
         <Input
           aria-label={label}
           accessibilityHint={error ?? hint}
-          value={displayedText}
+          value={isRupeeAmount && !isFocused ? formatTypedAmount(value) : displayedText}
           multiline={multiline}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
@@ -99,6 +103,7 @@ export function TextField({
             onBlur?.(event);
           }}
           style={[styles.input, multiline && styles.multiline, { color: colors.foreground }]}
+          {...(isRupeeAmount && NUMBER_PAD_PROPS)}
           {...inputProps}
         />
       </View>

@@ -43,5 +43,7 @@ export { TimeField } from './TimeField';
 export { useToast } from './toastContext';
 export type { Tone } from './tones';
 export { UiProvider } from './UiProvider';
+export { useAndroidBackButton } from './useAndroidBackButton';
+export { useListPadding } from './useListPadding';
 export { useTabBarInset } from './useTabBarInset';
 export { WelcomeIllustration } from './WelcomeIllustration';

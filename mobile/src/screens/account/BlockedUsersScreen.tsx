@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { FailureBanner } from '../../components/states/FailureBanner';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
-import { EmptyState, Screen, ScreenHeader, Text } from '../../components/ui';
+import { EmptyState, Screen, ScreenHeader, Text, useListPadding } from '../../components/ui';
 import { useBlockChangeToast, useBlockedUserIds, useSetBlockMutation } from '../../hooks/blocks';
 import { BlockedUserRow } from './BlockedUserRow';
 
 export function BlockedUsersScreen(): ReactElement {
+  const listPadding = useListPadding();
   const blockedUserIds = useBlockedUserIds();
   const showChangeToast = useBlockChangeToast();
   const [setBlock, { error }] = useSetBlockMutation();
@@ -45,7 +46,7 @@ export function BlockedUsersScreen(): ReactElement {
             message="If someone bothers you, block them from their profile or from your chat with them."
           />
         }
-        contentContainerStyle={{ paddingHorizontal: 16 }}
+        contentContainerStyle={listPadding}
       />
     </Screen>
   );

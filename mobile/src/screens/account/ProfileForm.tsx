@@ -6,7 +6,7 @@ import {
   type ProfileInput,
 } from '@barsati/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
@@ -18,10 +18,10 @@ import { Button, FieldError, FormTextField, Screen, SingleChoiceChips } from '..
 import { useIsOffline } from '../../hooks/device';
 import { useFieldProps } from '../../hooks/forms';
 import { useSaveProfileMutation } from '../../hooks/profiles';
+import { useSaveSuccess } from '../../hooks/saveSuccess';
 import { useSearchActions } from '../../hooks/searchCriteria';
 import { useOwnProfile, useSettings } from '../../hooks/session';
 import { buildOptions, GENDER_LABELS, OCCUPATION_LABELS } from '../../text/labels';
-import { playLightHaptic } from '../../services/haptics';
 import { CityField } from './CityField';
 import { ProfilePhotoField } from './ProfilePhotoField';
 
@@ -59,16 +59,11 @@ export function ProfileForm({ header, onSaved }: ProfileFormProps): ReactElement
   const genderField = useFieldProps(control, 'gender');
   const tagsField = useFieldProps(control, 'lifestyleTags');
 
-  // An effect, so that DiscardChangesSheet has released the screen before `onSaved` leaves it.
-  const handleSaved = useEffectEvent(() => onSaved?.());
-  useEffect(() => {
-    if (isSuccess) handleSaved();
-  }, [isSuccess]);
+  useSaveSuccess(isSuccess, () => onSaved?.());
 
   async function submitProfile(input: ProfileInput): Promise<void> {
     const result = await saveProfile(input);
     if (result.error) return;
-    playLightHaptic();
     if (input.city !== city) setCenter(null);
   }
 

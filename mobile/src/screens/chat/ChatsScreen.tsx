@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { PagingFooter } from '../../components/states/PagingFooter';
-import { Card, Screen, SingleChoiceChips, TabHeader, useTabBarInset } from '../../components/ui';
+import { Card, Screen, SingleChoiceChips, TabHeader, useListPadding } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/clock';
 import {
   CONVERSATION_FILTERS,
@@ -32,7 +32,7 @@ export function ChatsScreen(): ReactElement {
   const queuedMessages = useQueuedMessages();
   const userId = useOwnProfile().id;
   const currentTime = useCurrentTime();
-  const tabBarInset = useTabBarInset();
+  const listPadding = useListPadding();
 
   const listRef = useRef<FlashListRef<ChatItem>>(null);
   useScrollToTop(listRef);
@@ -81,7 +81,7 @@ export function ChatsScreen(): ReactElement {
         )}
         ListEmptyComponent={emptyList}
         ListFooterComponent={<PagingFooter paging={paging} label="Show older chats" />}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: tabBarInset }}
+        contentContainerStyle={listPadding}
         // A chat with a new message moves to the top, where it must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={paging.handleEndReached}

@@ -2,7 +2,7 @@ import { EMPTY_REQUIREMENT_FILTERS } from '@barsati/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { MatchInvitation } from '../../components/people/MatchInvitation';
-import { Screen, useTabBarInset } from '../../components/ui';
+import { Screen } from '../../components/ui';
 import { useCurrentSearch } from '../../hooks/searchCriteria';
 import { countActiveFilters } from './countActiveFilters';
 import { FlatmateFilters } from './FlatmateFilters';
@@ -14,7 +14,6 @@ export function FlatmatesScreen(): ReactElement {
   const { center, radiusKm } = useCurrentSearch();
   const [filters, setFilters] = useState(EMPTY_REQUIREMENT_FILTERS);
   const search = useMemo(() => ({ center, radiusKm, filters }), [center, radiusKm, filters]);
-  const tabBarInset = useTabBarInset();
 
   return (
     <Screen header={<FlatmatesHeader center={center} />}>
@@ -28,7 +27,6 @@ export function FlatmatesScreen(): ReactElement {
             onClearFilters={() => setFilters(EMPTY_REQUIREMENT_FILTERS)}
           />
         }
-        bottomInset={tabBarInset}
       />
     </Screen>
   );

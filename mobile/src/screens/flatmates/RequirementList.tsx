@@ -8,7 +8,7 @@ import { RequirementCardSkeleton } from '../../components/people/RequirementCard
 import { LoadingState } from '../../components/states/LoadingState';
 import { PagingFooter } from '../../components/states/PagingFooter';
 import { StaleContentBanner } from '../../components/states/StaleContentBanner';
-import { EmptyState } from '../../components/ui';
+import { EmptyState, useListPadding } from '../../components/ui';
 import { useToday } from '../../hooks/clock';
 import { usePullToRefresh } from '../../hooks/paging';
 import { useRequirementResults } from '../../hooks/requirements';
@@ -20,15 +20,14 @@ interface RequirementListProps {
   header: ReactElement;
   /** Shown when no requirement matches `search`. */
   emptyState: ReactElement;
-  bottomInset?: number;
 }
 
 export function RequirementList({
   search,
   header,
   emptyState,
-  bottomInset = 16,
 }: RequirementListProps): ReactElement {
+  const listPadding = useListPadding();
   const results = useRequirementResults(search);
   const { requirements, paging } = results;
   const pullToRefresh = usePullToRefresh(results.refetch);
@@ -80,7 +79,7 @@ export function RequirementList({
       ListFooterComponent={<PagingFooter paging={paging} label="Keep looking" />}
       onEndReached={paging.handleEndReached}
       onEndReachedThreshold={2}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset }}
+      contentContainerStyle={listPadding}
       maintainVisibleContentPosition={{ disabled: true }}
       {...pullToRefresh}
     />

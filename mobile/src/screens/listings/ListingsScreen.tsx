@@ -12,7 +12,7 @@ import { SearchBar } from '../../components/search/SearchBar';
 import { LoadingState } from '../../components/states/LoadingState';
 import { PagingFooter } from '../../components/states/PagingFooter';
 import { StaleContentBanner } from '../../components/states/StaleContentBanner';
-import { Card, EmptyState, Screen, Text, useTabBarInset } from '../../components/ui';
+import { Card, EmptyState, Screen, Text, useListPadding } from '../../components/ui';
 import { useListingResults } from '../../hooks/listingResults';
 import { usePullToRefresh } from '../../hooks/paging';
 import { useCurrentSearch } from '../../hooks/searchCriteria';
@@ -37,7 +37,7 @@ export function ListingsScreen(): ReactElement {
   const results = useListingResults(search);
   const { listings, fetchedAt, paging } = results;
   const pullToRefresh = usePullToRefresh(results.refetch);
-  const tabBarInset = useTabBarInset();
+  const listPadding = useListPadding();
   const [areFiltersOpen, setAreFiltersOpen] = useState(false);
   const [isSearchBarPinned, setIsSearchBarPinned] = useState(false);
 
@@ -96,7 +96,7 @@ export function ListingsScreen(): ReactElement {
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={<PagingFooter paging={paging} label="Keep looking" />}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: tabBarInset }}
+        contentContainerStyle={listPadding}
         // A refresh must show new listings at the top, and not keep the old first row in view.
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={paging.handleEndReached}

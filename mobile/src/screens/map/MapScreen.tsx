@@ -5,13 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FiltersSheet } from '../../components/search/FiltersSheet';
 import { SearchBar } from '../../components/search/SearchBar';
-import { Screen, useTabBarInset } from '../../components/ui';
+import { Screen, useAndroidBackButton, useTabBarInset } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useMapResults } from '../../hooks/mapListings';
 import { useCurrentSearch } from '../../hooks/searchCriteria';
 import { useUserLocation } from '../../hooks/userLocation';
 import type { MapRegion, MapViewHandle } from '../../services/views/nativeViews';
-import { useAndroidBackButton } from '../posting/wizard/useAndroidBackButton';
 import { LocateButton } from './LocateButton';
 import { computeRegionBounds, isSearchableRegion } from './mapRegion';
 import { MapStatus } from './MapStatus';

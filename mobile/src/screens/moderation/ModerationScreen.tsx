@@ -12,6 +12,7 @@ import {
   Screen,
   ScreenHeader,
   SingleChoiceChips,
+  useListPadding,
   type ChoiceOption,
 } from '../../components/ui';
 import { getPaging, usePullToRefresh } from '../../hooks/paging';
@@ -26,6 +27,7 @@ const SOURCE_OPTIONS: ChoiceOption<Report['source']>[] = [
 ];
 
 export function ModerationScreen(): ReactElement {
+  const listPadding = useListPadding();
   const [source, setSource] = useState<Report['source']>('user');
   const query = useGetOpenReportsInfiniteQuery(source);
   const reports = query.currentData?.pages.flatMap((page) => page.items);
@@ -84,7 +86,7 @@ export function ModerationScreen(): ReactElement {
         )}
         ListEmptyComponent={emptyList}
         ListFooterComponent={<PagingFooter paging={paging} label="Show newer reports" />}
-        contentContainerStyle={{ padding: 16, paddingTop: 4 }}
+        contentContainerStyle={listPadding}
         onEndReached={paging.handleEndReached}
         {...pullToRefresh}
       />

@@ -8,7 +8,15 @@ import { ListingCardSkeleton } from '../../../components/listings/ListingCardSke
 import { LoadingState } from '../../../components/states/LoadingState';
 import { PagingFooter } from '../../../components/states/PagingFooter';
 import { StaleContentBanner } from '../../../components/states/StaleContentBanner';
-import { Button, Card, EmptyState, Screen, ScreenHeader, Text } from '../../../components/ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  Text,
+  useListPadding,
+} from '../../../components/ui';
 import { usePullToRefresh } from '../../../hooks/paging';
 import { useSavedListingCount, useSavedListings } from '../../../hooks/savedListings';
 import { useSavedSearches } from '../../../hooks/savedSearches';
@@ -43,6 +51,7 @@ function NoSavedListings(): ReactElement {
 }
 
 export function SavedScreen(): ReactElement {
+  const listPadding = useListPadding();
   const savedListings = useSavedListings();
   const { items, paging } = savedListings;
   const savedCount = useSavedListingCount();
@@ -103,7 +112,7 @@ export function SavedScreen(): ReactElement {
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={<PagingFooter paging={paging} label="Show more" />}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+        contentContainerStyle={listPadding}
         // The alerts can load after the listings, and must not be pushed above the top edge.
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={paging.handleEndReached}

@@ -13,6 +13,7 @@ import {
   ScreenHeader,
   Skeleton,
   Text,
+  useListPadding,
 } from '../../../components/ui';
 import { useDraft } from '../../../hooks/draft';
 import { useActiveListingCount, useGetOwnListingsQuery } from '../../../hooks/listings';
@@ -38,6 +39,7 @@ function OwnListingSkeleton(): ReactElement {
 }
 
 export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>): ReactElement {
+  const listPadding = useListPadding();
   const query = useGetOwnListingsQuery();
   const { data: listings, refetch } = query;
   const activeCount = useActiveListingCount();
@@ -111,7 +113,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>): Rea
         renderItem={({ item }) => <OwnListingCard listing={item} />}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={renderEmptyList()}
-        contentContainerStyle={{ paddingHorizontal: 16 }}
+        contentContainerStyle={listPadding}
         maintainVisibleContentPosition={{ disabled: true }}
         {...pullToRefresh}
       />

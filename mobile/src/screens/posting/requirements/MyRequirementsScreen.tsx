@@ -5,7 +5,15 @@ import type { ReactElement } from 'react';
 import { RequirementCardSkeleton } from '../../../components/people/RequirementCardSkeleton';
 import { LoadingState } from '../../../components/states/LoadingState';
 import { StaleContentBanner } from '../../../components/states/StaleContentBanner';
-import { Button, EmptyState, IconButton, Screen, ScreenHeader, Text } from '../../../components/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  Text,
+  useListPadding,
+} from '../../../components/ui';
 import { useToday } from '../../../hooks/clock';
 import { usePullToRefresh } from '../../../hooks/paging';
 import { useActiveRequirementCount, useGetOwnRequirementsQuery } from '../../../hooks/requirements';
@@ -13,6 +21,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { OwnRequirementCard } from './OwnRequirementCard';
 
 export function MyRequirementsScreen({ navigation }: ScreenProps<'MyRequirements'>): ReactElement {
+  const listPadding = useListPadding();
   const query = useGetOwnRequirementsQuery();
   const activeCount = useActiveRequirementCount();
   const pullToRefresh = usePullToRefresh(query.refetch);
@@ -72,7 +81,7 @@ export function MyRequirementsScreen({ navigation }: ScreenProps<'MyRequirements
         data={query.data}
         keyExtractor={(requirement) => requirement.id}
         renderItem={({ item }) => <OwnRequirementCard requirement={item} today={today} />}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
+        contentContainerStyle={listPadding}
         maintainVisibleContentPosition={{ disabled: true }}
         {...pullToRefresh}
       />

@@ -6,14 +6,7 @@ import {
 } from '@barsati/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  type ComponentRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -22,7 +15,7 @@ import { FailureBanner } from '../../../components/states/FailureBanner';
 import { OfflineBanner } from '../../../components/states/OfflineBanner';
 import { Button, Screen } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/device';
-import { playLightHaptic } from '../../../services/haptics';
+import { useSaveSuccess } from '../../../hooks/saveSuccess';
 import { hasFailureReason, type QueryError } from '../../../text/failureMessages';
 import { RequirementFields } from './RequirementFields';
 
@@ -58,14 +51,7 @@ export function RequirementForm({
     defaultValues,
   });
 
-  // DiscardChangesSheet must render with `isSuccess` before `onSaved` can leave the screen.
-  const handleSaved = useEffectEvent(() => {
-    playLightHaptic();
-    onSaved();
-  });
-  useEffect(() => {
-    if (isSuccess) handleSaved();
-  }, [isSuccess]);
+  useSaveSuccess(isSuccess, onSaved);
 
   /** An invalid text input takes the focus. These two fields cannot, and are near the top. */
   function scrollToError({ localities, moveInDate }: FieldErrors<RequirementFormValues>): void {

@@ -2,13 +2,12 @@ import type { Locality } from '@barsati/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Screen, Text } from '../../../components/ui';
+import { Screen, Text, useAndroidBackButton } from '../../../components/ui';
 import { PinPicker } from './PinPicker';
 import { BasicsStep } from './steps/BasicsStep';
 import { LocationStep } from './steps/LocationStep';
 import { PhotosStep } from './steps/PhotosStep';
 import { TermsStep } from './steps/TermsStep';
-import { useAndroidBackButton } from './useAndroidBackButton';
 import { useListingPhotoPicker } from './useListingPhotoPicker';
 import { USER_CHANGE } from './useListingWizard';
 import { WizardFooter, type WizardFooterProps } from './WizardFooter';

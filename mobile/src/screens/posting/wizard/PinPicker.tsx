@@ -12,11 +12,11 @@ import {
   ScreenHeader,
   Tag,
   Text,
+  useAndroidBackButton,
 } from '../../../components/ui';
 import { useServices } from '../../../context/ServicesContext';
 import type { MapRegion, MapViewHandle } from '../../../services/views/nativeViews';
 import { resolvePinLocality } from './resolvePinLocality';
-import { useAndroidBackButton } from './useAndroidBackButton';
 
 const CITY_SPAN_DEGREES = 0.15;
 const LOCALITY_SPAN_DEGREES = 0.015;

@@ -1,8 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
-
 import { useToast } from '../../../components/ui';
 import type { ListingSubmission } from '../../../hooks/listingSubmission';
-import { playLightHaptic } from '../../../services/haptics';
+import { useSaveSuccess } from '../../../hooks/saveSuccess';
 
 /** Confirms a successful submission with a haptic and `message`, and then calls `onSuccess`. */
 export function useSubmissionSuccess(
@@ -11,13 +9,8 @@ export function useSubmissionSuccess(
   onSuccess: () => void,
 ): void {
   const showToast = useToast();
-  const handleSuccess = useEffectEvent(() => {
-    playLightHaptic();
+  useSaveSuccess(isSuccess, () => {
     showToast({ message });
     onSuccess();
   });
-
-  useEffect(() => {
-    if (isSuccess) handleSuccess();
-  }, [isSuccess]);
 }

@@ -59,9 +59,7 @@ function ChargeRow({ charge, error, onChange }: ChargeRowProps): ReactElement {
         <TextField
           label={`${label} amount`}
           isLabelHidden
-          prefix="₹"
-          keyboardType="number-pad"
-          returnKeyType="done"
+          isRupeeAmount
           value={String(charge.amount)}
           onChangeText={(amount) => onChange({ ...charge, amount })}
           className="grow basis-32"

@@ -9,12 +9,6 @@ import { useToday } from '../../../../hooks/clock';
 import { useFieldProps } from '../../../../hooks/forms';
 import type { ListingForm } from '../useListingWizard';
 
-const AMOUNT_INPUT_PROPS = {
-  prefix: '₹',
-  keyboardType: 'number-pad',
-  returnKeyType: 'done',
-} as const;
-
 export function RentFields({
   form,
   listingId,
@@ -47,7 +41,7 @@ export function RentFields({
         control={control}
         name="rent"
         label={`Rent ${getRentUnitLabel(subject).replace('/', 'per ')}`}
-        {...AMOUNT_INPUT_PROPS}
+        isRupeeAmount
       />
       <View className="flex-row flex-wrap gap-x-3 gap-y-4">
         <FormTextField
@@ -56,7 +50,7 @@ export function RentFields({
           label="Deposit"
           placeholder="0"
           className="grow basis-40"
-          {...AMOUNT_INPUT_PROPS}
+          isRupeeAmount
         />
         <View className="grow basis-40">
           <DateField label="Available from" minimumDate={today} {...dateField} />
@@ -66,6 +60,7 @@ export function RentFields({
         subject={subject}
         rent={termsStepSchema.shape.rent.safeParse(rent).data ?? null}
         excludedListingId={listingId}
+        className="border border-border"
       />
     </>
   );
