@@ -17,7 +17,11 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: getAssetPath('icon.png'),
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APPLICATION_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
@@ -28,7 +32,10 @@ module.exports = {
       monochromeImage: getAssetPath('adaptive-icon.png'),
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     [

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
+import { TurboModuleRegistry } from 'react-native';
+import { z } from 'zod';
 
 import { createBackend } from '../../mobile/src/api/backend';
 import { registerApp } from '../../mobile/src/registerApp';
@@ -9,12 +10,13 @@ import { createEmulatorClients } from '../emulatorClients';
 import { DEV_EMULATORS, DEV_SUPPORT_EMAIL } from '../emulators';
 import { createFakePhonePushService } from '../fakes/fakePhonePushService';
 
-const metroAddress = Constants.expoConfig?.hostUri;
-if (metroAddress === undefined)
-  throw new Error('expoConfig.hostUri is undefined: the dev entry must be served by Metro');
+// The bundle's URL has Metro's host both in Expo Go and in a build from `expo run`.
+const { scriptURL } = z
+  .object({ scriptURL: z.url() })
+  .parse(TurboModuleRegistry.getEnforcing('SourceCode').getConstants?.());
 
 const clients = createEmulatorClients({
-  host: metroAddress.replace(/:\d+$/, ''),
+  host: new URL(scriptURL).hostname,
   emulators: DEV_EMULATORS,
   persistence: getReactNativePersistence(AsyncStorage),
 });
