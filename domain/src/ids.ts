@@ -24,3 +24,17 @@ export function getConversationId(
 ): string {
   return `${postType}_${postId}_${initiatorId}`;
 }
+
+interface ConversationIdParts {
+  post: PostReference;
+  initiatorId: string;
+}
+
+/** The inverse of `getConversationId`. */
+export function parseConversationId(conversationId: string): ConversationIdParts {
+  const [postType, postId, initiatorId] = conversationId.split('_');
+  return {
+    post: postReferenceSchema.parse({ postType, postId }),
+    initiatorId: documentIdSchema.parse(initiatorId),
+  };
+}

@@ -1,3 +1,5 @@
+import type { Coordinates } from '@barsati/domain';
+
 import type { MapRegion } from '../../../mobile/src/services/views/nativeViews';
 
 export interface Size {
@@ -8,13 +10,9 @@ export interface Point {
   x: number;
   y: number;
 }
-interface Coordinate {
-  lat: number;
-  lng: number;
-}
 
 /** The centre and scale of an equirectangular projection. */
-export interface Camera extends Coordinate {
+export interface Camera extends Coordinates {
   pixelsPerDegree: number;
 }
 
@@ -38,7 +36,7 @@ export function getVisibleRegion({ lat, lng, pixelsPerDegree }: Camera, size: Si
   };
 }
 
-export function projectCoordinate({ lat, lng }: Coordinate, camera: Camera, size: Size): Point {
+export function projectCoordinate({ lat, lng }: Coordinates, camera: Camera, size: Size): Point {
   return {
     x: size.width / 2 + (lng - camera.lng) * camera.pixelsPerDegree,
     y: size.height / 2 - (lat - camera.lat) * camera.pixelsPerDegree,

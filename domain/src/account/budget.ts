@@ -9,11 +9,13 @@ export interface RupeeRange {
   max: number;
 }
 
+export const RANGE_ORDER_MESSAGE = 'Maximum must be at least the minimum';
+
 const budgetErrorOptions = {
   path: ['budgetMax'],
   when: createFieldsGuard(['budgetMin', 'budgetMax']),
 };
-const budgetOrderError = { ...budgetErrorOptions, error: 'Maximum must be at least the minimum' };
+const budgetOrderError = { ...budgetErrorOptions, error: RANGE_ORDER_MESSAGE };
 
 export const budgetSchema = z
   .object({
@@ -22,12 +24,14 @@ export const budgetSchema = z
   })
   .refine(({ budgetMin, budgetMax }) => budgetMin <= budgetMax, budgetOrderError);
 
+/** Both ends of a budget, each optional, with no rule between them. */
+export const budgetFieldsSchema = z.object({
+  budgetMin: createOptionalRupeeSchema('Budget', 0, MAX_RENT),
+  budgetMax: createOptionalRupeeSchema('Budget', MIN_RENT, MAX_RENT),
+});
+
 /** A profile's budget. A maximum alone means "up to". */
-export const optionalBudgetSchema = z
-  .object({
-    budgetMin: createOptionalRupeeSchema('Budget', 0, MAX_RENT),
-    budgetMax: createOptionalRupeeSchema('Budget', MIN_RENT, MAX_RENT),
-  })
+export const optionalBudgetSchema = budgetFieldsSchema
   .refine(({ budgetMin, budgetMax }) => budgetMin === null || budgetMax !== null, {
     ...budgetErrorOptions,
     error: 'Add a maximum too',

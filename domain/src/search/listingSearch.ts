@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { RupeeRange } from '../account/budget';
+import { RANGE_ORDER_MESSAGE, type RupeeRange } from '../account/budget';
 import { createEnumSetSchema } from '../enumSet';
 import { computeDistanceKm } from '../geometry/geometry';
 import { localitySchema } from '../geometry/locality';
@@ -29,7 +29,7 @@ export const listingFiltersSchema = z
   })
   .refine(({ minRent, maxRent }) => minRent === null || maxRent === null || minRent <= maxRent, {
     path: ['maxRent'],
-    error: 'Maximum must be at least the minimum',
+    error: RANGE_ORDER_MESSAGE,
   });
 export type ListingFilters = z.infer<typeof listingFiltersSchema>;
 

@@ -1,18 +1,18 @@
 import { z } from 'zod';
 
-import { budgetSchema, type OptionalBudget, type RupeeRange } from '../account/budget';
+import {
+  budgetFieldsSchema,
+  budgetSchema,
+  type OptionalBudget,
+  type RupeeRange,
+} from '../account/budget';
 import { lifestyleTagsSchema } from '../account/lifestyle';
 import { GENDERS } from '../account/profile';
-import { MAX_RENT, MIN_RENT } from '../limits';
-import { createOptionalRupeeSchema } from '../text/rupees';
+import { MAX_RENT } from '../limits';
 import { radiusKmSchema } from './listingSearch';
 
 /** An empty field leaves that end of the range open, and a range that is open at both ends is null. */
-const budgetFilterSchema = z
-  .object({
-    budgetMin: createOptionalRupeeSchema('Budget', 0, MAX_RENT),
-    budgetMax: createOptionalRupeeSchema('Budget', MIN_RENT, MAX_RENT),
-  })
+const budgetFilterSchema = budgetFieldsSchema
   .transform(({ budgetMin, budgetMax }): z.input<typeof budgetSchema> => ({
     budgetMin: budgetMin ?? 0,
     budgetMax: budgetMax ?? MAX_RENT,

@@ -63,6 +63,21 @@ export interface ListingsApi {
   ) => Promise<ListingPage>;
 }
 
+/** The request for the first page of `search`, without the listings of `excludedUserIds`. */
+export function buildPageRequest(
+  search: ListingSearch,
+  excludedUserIds: string[],
+): ListingPageRequest {
+  return {
+    bounds: computeCircleBounds(search.center, search.radiusKm),
+    filters: search.filters,
+    isMatch: (listing) =>
+      matchesListingSearch(listing, search) && !excludedUserIds.includes(listing.ownerId),
+    pageSize: PAGE_SIZE,
+    cursor: null,
+  };
+}
+
 function buildSearchQuery(
   firestore: Firestore,
   {
@@ -131,13 +146,6 @@ export function createListingsApi({ firestore }: FirebaseClients): ListingsApi {
       return candidates.map(({ item }) => item);
     },
     searchListings: (search, excludedUserIds, cursor) =>
-      fetchListingPage({
-        bounds: computeCircleBounds(search.center, search.radiusKm),
-        filters: search.filters,
-        isMatch: (listing) =>
-          matchesListingSearch(listing, search) && !excludedUserIds.includes(listing.ownerId),
-        pageSize: PAGE_SIZE,
-        cursor,
-      }),
+      fetchListingPage({ ...buildPageRequest(search, excludedUserIds), cursor }),
   };
 }

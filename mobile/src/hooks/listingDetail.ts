@@ -1,12 +1,10 @@
 import type { Listing } from '@barsati/domain';
-import { useMemo } from 'react';
-import { useStore } from 'react-redux';
 
 import { useGetListingQuery } from '../store/endpoints/listings';
-import { findCachedListing } from '../store/findCachedListing';
-import type { RootState } from '../store/rootReducer';
-import { selectBlocks, selectExcludedUserIds } from '../store/slices/blocks';
+import { selectExcludedUserIds } from '../store/slices/blocks';
 import type { QueryError } from '../text/failureMessages';
+import { useBlockedUserIds } from './blocks';
+import { useCachedListing } from './listings';
 import { useAppSelector } from './store';
 
 export { useSharePhotoMutation, useShareTextMutation } from '../store/endpoints/share';
@@ -22,18 +20,14 @@ export interface ListingDetail {
 
 /** Returns a cached copy of the listing at once, and replaces it with the server's reply. */
 export function useListingDetail(listingId: string): ListingDetail {
-  const store = useStore<RootState>();
-  const cachedListing = useMemo(
-    () => findCachedListing(store.getState(), listingId),
-    [store, listingId],
-  );
+  const cachedListing = useCachedListing(listingId);
   const { currentData: listing = cachedListing, ...query } = useGetListingQuery(listingId);
-  const blocks = useAppSelector(selectBlocks);
-  const isExcluded = useAppSelector(selectExcludedUserIds).some((id) => id === listing?.ownerId);
+  const isPoster = (userId: string): boolean => userId === listing?.ownerId;
+  const isExcluded = useAppSelector(selectExcludedUserIds).some(isPoster);
 
   return {
     listing: isExcluded ? null : listing,
-    isPosterBlocked: isExcluded && blocks.some(({ blockedId }) => blockedId === listing?.ownerId),
+    isPosterBlocked: useBlockedUserIds().some(isPoster),
     error: query.isError ? query.error : undefined,
     refetch: query.refetch,
   };

@@ -6,28 +6,20 @@ import {
   type PostReference,
 } from '@barsati/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useMemo } from 'react';
-import { useStore } from 'react-redux';
 
 import { selectListedRequirement, useGetRequirementQuery } from '../store/endpoints/requirements';
-import { findCachedListing } from '../store/findCachedListing';
-import type { RootState } from '../store/rootReducer';
 import type { ThreadSubject } from '../store/slices/messageQueue';
 import { useBlockedUserIds } from './blocks';
 import { useChatParticipant, type ChatParticipant } from './conversations';
-import { useGetListingQuery } from './listings';
+import { useCachedListing, useGetListingQuery } from './listings';
 import { useOwnProfile } from './session';
 import { useAppSelector } from './store';
 
 /** Falls back to the copy that the post's own screen showed, which is all there is offline. */
 function usePostSubject(post: PostReference | null): ThreadSubject | undefined {
-  const store = useStore<RootState>();
   const listingId = post?.postType === 'listing' ? post.postId : null;
   const requirementId = post?.postType === 'requirement' ? post.postId : null;
-  const cachedListing = useMemo(
-    () => (listingId === null ? undefined : findCachedListing(store.getState(), listingId)),
-    [store, listingId],
-  );
+  const cachedListing = useCachedListing(listingId);
   const cachedRequirement = useAppSelector((state) =>
     requirementId === null ? undefined : selectListedRequirement(state, requirementId),
   );

@@ -3,21 +3,21 @@ import type { z } from 'zod';
 
 const FORMAT_VERSION = 'v1';
 
-/** Takes the position of a user id for values that outlast a sign-out. */
+/** The `scope` of values that outlast a sign-out. Every other scope is a user id. */
 export const DEVICE_SCOPE = 'device';
 
-function getStorageKey(userId: string, key: string): string {
-  return `${FORMAT_VERSION}/${userId}/${key}`;
+function getStorageKey(scope: string, key: string): string {
+  return `${FORMAT_VERSION}/${scope}/${key}`;
 }
 
 /** Resolves to undefined when the value is missing, unreadable or invalid. */
 export async function loadValue<Value>(
-  userId: string,
+  scope: string,
   key: string,
   schema: z.ZodType<Value>,
 ): Promise<Value | undefined> {
   try {
-    const json = await AsyncStorage.getItem(getStorageKey(userId, key));
+    const json = await AsyncStorage.getItem(getStorageKey(scope, key));
     return json === null ? undefined : schema.parse(JSON.parse(json));
   } catch (error) {
     console.warn(`Ignoring the invalid stored value of key "${key}"`, error);
@@ -25,8 +25,8 @@ export async function loadValue<Value>(
   }
 }
 
-export function saveValue(userId: string, key: string, value: unknown): Promise<void> {
-  return AsyncStorage.setItem(getStorageKey(userId, key), JSON.stringify(value));
+export function saveValue(scope: string, key: string, value: unknown): Promise<void> {
+  return AsyncStorage.setItem(getStorageKey(scope, key), JSON.stringify(value));
 }
 
 export async function clearAccountStorage(userId: string): Promise<void> {

@@ -7,8 +7,8 @@ import { createLazyGetter } from './memoize';
 
 /** No row is farther than this from the centre of its city. */
 export const MAX_TABLE_RADIUS_KM = 50;
-const LOCALITY_RADIUS_KM = 4;
-const TOWN_RADIUS_KM = 100;
+const NEAREST_LOCALITY_RADIUS_KM = 4;
+const NEAREST_TOWN_RADIUS_KM = 100;
 
 const getAllCities = createLazyGetter(() => [...getMainCities(), ...loadTowns(() => true)]);
 
@@ -46,8 +46,8 @@ export function findLocalitiesWithin(center: Coordinates, radiusKm: number): Loc
 }
 
 export function findNearestEntry(coordinates: Coordinates): LocalityEntry | undefined {
-  const [locality] = findLocalitiesWithin(coordinates, LOCALITY_RADIUS_KM);
+  const [locality] = findLocalitiesWithin(coordinates, NEAREST_LOCALITY_RADIUS_KM);
   if (locality) return locality;
-  const [city] = findPointsWithin(getAllCities(), coordinates, TOWN_RADIUS_KM);
+  const [city] = findPointsWithin(getAllCities(), coordinates, NEAREST_TOWN_RADIUS_KM);
   return city && toLocalityEntry(city);
 }

@@ -1,12 +1,6 @@
-import {
-  computeCircleBounds,
-  matchesListingSearch,
-  PAGE_SIZE,
-  type ListingSearch,
-  type SavedSearch,
-} from '@barsati/domain';
+import type { ListingSearch, SavedSearch } from '@barsati/domain';
 
-import type { ListingPage } from '../../api/listings';
+import { buildPageRequest, type ListingPage } from '../../api/listings';
 import type { SaveSearchOutcome } from '../../api/savedSearches';
 import { baseApi, createQueryFn } from './baseApi';
 
@@ -34,14 +28,8 @@ export const {
     getNewListings: build.query<ListingPage, NewListingsArgument>({
       queryFn: createQueryFn(({ backend }, { savedSearch, excludedUserIds }) =>
         backend.listings.fetchListingPage({
-          bounds: computeCircleBounds(savedSearch.center, savedSearch.radiusKm),
-          filters: savedSearch.filters,
+          ...buildPageRequest(savedSearch, excludedUserIds),
           publishedAfter: savedSearch.lastViewedAt,
-          isMatch: (listing) =>
-            matchesListingSearch(listing, savedSearch) &&
-            !excludedUserIds.includes(listing.ownerId),
-          pageSize: PAGE_SIZE,
-          cursor: null,
         }),
       ),
       providesTags: [NEW_LISTINGS_TAG],
