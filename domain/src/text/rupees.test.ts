@@ -6,6 +6,7 @@ import {
   formatRupeeRange,
   formatRupees,
   formatShortRupees,
+  formatTypedAmount,
   parseRupeeAmount,
 } from './rupees';
 
@@ -135,5 +136,16 @@ describe('rupee schemas', () => {
 
   test('an optional amount rejects unreadable text', () => {
     expect(optionalSchema.safeParse('12-15k').success).toBe(false);
+  });
+});
+
+describe('formatTypedAmount', () => {
+  test.each([
+    ['125000', '1,25,000'],
+    ['12k', '12,000'],
+    ['12-15k', '12-15k'],
+    ['', ''],
+  ])('shows %j as %j', (text, expectedText) => {
+    expect(formatTypedAmount(text)).toBe(expectedText);
   });
 });

@@ -126,3 +126,27 @@ test('listings load one page at a time', async () => {
     nextCursor: null,
   });
 });
+
+test.each([
+  ['save', true, 3],
+  ['removal', false, 1],
+])(
+  'a %s on another phone shows after a return to the foreground',
+  async (_name, isSaved, expectedCount) => {
+    const savedIds = [randomUUID(), randomUUID()];
+    const user = await openSaved(savedIds);
+    await screen.findAllByText('No longer available');
+    const otherPhone = await connectAs(user);
+    app.setForeground(false);
+    await otherPhone.savedListings.setListingSaved(user.id, {
+      listingId: isSaved ? randomUUID() : savedIds[1],
+      isSaved,
+    });
+
+    app.setForeground(true);
+
+    await waitFor(() =>
+      expect(screen.queryAllByText('No longer available')).toHaveLength(expectedCount),
+    );
+  },
+);

@@ -86,6 +86,19 @@ describe('a message push', () => {
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Unsaved Name');
   });
+
+  test('stays open when the form under it finishes saving', async () => {
+    const user = await app.launchAsNewUser();
+    const push = await seedMessagePush(user, 'Come on Saturday');
+    await openMeRow('Edit Profile');
+    await enterText('Name', 'Saved Name');
+
+    await pressButton('Save');
+    tapPush(push);
+
+    await app.waitForStoredText(user, 'profile', 'Saved Name');
+    expect(await screen.findByText('Come on Saturday')).toBeOnTheScreen();
+  });
 });
 
 test('a visit push opens the proposal', async () => {
