@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
 const PREVIEW_PORT = 18081;
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
@@ -16,6 +17,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), 4),
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
