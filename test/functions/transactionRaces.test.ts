@@ -21,7 +21,7 @@ function testRace(title, runTest) {
   });
 }
 
-/** Repeats a call whose transaction lost every attempt, as the phone and the trigger runtime do. */
+/** Repeats a call whose transaction lost every attempt, as a user and the trigger runtime do. */
 async function retryOnAbort(runCall) {
   try {
     return await runCall();

@@ -9,9 +9,10 @@ import { Timestamp } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { consumeDailyQuota } from '../core/dailyLimits';
 import { preparePhotoClaims, writePhotoClaims } from '../photos/photoClaims';
+import { authorizeActivation, recordActivation } from '../posts/activation';
 import { LISTINGS } from '../posts/postCollections';
 import { buildNewPostFields } from '../posts/postFields';
-import { assertAllowedDate, authorizeActivation, findOwnedPost } from '../posts/postGuards';
+import { assertAllowedDate, findOwnedPost } from '../posts/postGuards';
 import { assertListingIdAvailable } from './tombstones';
 
 export async function publishListing(
@@ -39,6 +40,7 @@ export async function publishListing(
     });
     await consumeDailyQuota(context, transaction, userId, 'posts');
 
+    recordActivation(context, transaction, userId);
     writePhotoClaims(context, transaction, claims);
     transaction.set(firestore.doc(getListingLocationPath(listingId)), privateLocation);
     transaction.create(listingRef, {

@@ -3,9 +3,10 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
+import { authorizeActivation, recordActivation } from '../posts/activation';
 import { LISTINGS } from '../posts/postCollections';
 import { buildStatusFields } from '../posts/postFields';
-import { authorizeActivation, getEditablePost } from '../posts/postGuards';
+import { getEditablePost } from '../posts/postGuards';
 
 export async function setListingStatus(
   context: ServerContext,
@@ -25,7 +26,10 @@ export async function setListingStatus(
       );
     }
     const isReopening = status === 'active';
-    if (isReopening) await authorizeActivation(context, transaction, LISTINGS, userId);
+    if (isReopening) {
+      await authorizeActivation(context, transaction, LISTINGS, userId);
+      recordActivation(context, transaction, userId);
+    }
 
     transaction.update(listingRef, {
       ...buildStatusFields(listing, status, currentTime),

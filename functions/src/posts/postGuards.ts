@@ -1,14 +1,6 @@
-import {
-  isAllowedDate,
-  parseDocument,
-  type Listing,
-  type Profile,
-  type Requirement,
-} from '@barsati/domain';
+import { isAllowedDate, parseDocument, type Listing, type Requirement } from '@barsati/domain';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
-import type { ServerContext } from '../core/context';
-import { getActiveProfile } from '../core/profiles';
 import { RefusalError } from '../core/refusal';
 import type { PostCollection } from './postCollections';
 
@@ -37,30 +29,6 @@ export async function getEditablePost<Post extends Listing | Requirement>(
   if (post === null) throw new RefusalError('post_not_found', `${postRef.path} does not exist`);
   if (post.status === 'hidden') throw new RefusalError('post_hidden', `${postRef.path} is hidden`);
   return post;
-}
-
-/**
- * Checks that `userId` may have one more active post, and returns the profile. Both reads are in
- * `transaction`, so the check holds against a concurrent publish, suspension or deletion.
- */
-export async function authorizeActivation<Post>(
-  { firestore }: ServerContext,
-  transaction: Transaction,
-  { path, ownerField, maxActiveCount, limitReason }: PostCollection<Post>,
-  userId: string,
-): Promise<Profile> {
-  const profile = await getActiveProfile(firestore, userId, transaction);
-  const activePosts = await transaction.get(
-    firestore
-      .collection(path)
-      .where(ownerField, '==', userId)
-      .where('status', '==', 'active')
-      .select(),
-  );
-  if (activePosts.size >= maxActiveCount) {
-    throw new RefusalError(limitReason, `User ${userId} has ${activePosts.size} active ${path}`);
-  }
-  return profile;
 }
 
 export function assertAllowedDate(date: string, currentTime: number, storedDate?: string): void {

@@ -2,9 +2,10 @@ import { computeAreaIndex, getRequirementPath, type CallableInput } from '@barsa
 
 import type { ServerContext } from '../core/context';
 import { consumeDailyQuota } from '../core/dailyLimits';
+import { authorizeActivation, recordActivation } from '../posts/activation';
 import { REQUIREMENTS } from '../posts/postCollections';
 import { buildNewPostFields } from '../posts/postFields';
-import { assertAllowedDate, authorizeActivation, findOwnedPost } from '../posts/postGuards';
+import { assertAllowedDate, findOwnedPost } from '../posts/postGuards';
 
 export async function publishRequirement(
   context: ServerContext,
@@ -27,6 +28,7 @@ export async function publishRequirement(
     const profile = await authorizeActivation(context, transaction, REQUIREMENTS, userId);
     await consumeDailyQuota(context, transaction, userId, 'posts');
 
+    recordActivation(context, transaction, userId);
     transaction.create(requirementRef, {
       ...requirement,
       ...computeAreaIndex(requirement.localities),

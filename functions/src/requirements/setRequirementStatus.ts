@@ -2,9 +2,10 @@ import { getRequirementPath, type CallableInput } from '@barsati/domain';
 
 import type { ServerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
+import { authorizeActivation, recordActivation } from '../posts/activation';
 import { REQUIREMENTS } from '../posts/postCollections';
 import { buildStatusFields } from '../posts/postFields';
-import { authorizeActivation, getEditablePost } from '../posts/postGuards';
+import { getEditablePost } from '../posts/postGuards';
 import { getOverdueCutoffDate } from './closeOverdueRequirements';
 
 export async function setRequirementStatus(
@@ -23,6 +24,7 @@ export async function setRequirementStatus(
         throw new RefusalError('date_in_past', `moveInDate ${requirement.moveInDate} is overdue`);
       }
       await authorizeActivation(context, transaction, REQUIREMENTS, userId);
+      recordActivation(context, transaction, userId);
     }
 
     transaction.update(requirementRef, buildStatusFields(requirement, status, currentTime));
