@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '@barsati/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import type { SavedListing, SavedListingChange } from '../api/savedListings';
@@ -12,7 +12,7 @@ import {
 import { findCachedListing } from '../store/findCachedListing';
 import type { RootState } from '../store/rootReducer';
 import { selectExcludedUserIds } from '../store/slices/blocks';
-import { selectSavedListingIds } from '../store/slices/savedListings';
+import { savedListingIdsRequested, selectSavedListingIds } from '../store/slices/savedListings';
 import { getFailureMessage, type QueryError } from '../text/failureMessages';
 import { useIsOffline } from './device';
 import { getPaging, type Paging } from './paging';
@@ -81,6 +81,7 @@ interface SavedListings {
 
 export function useSavedListings(): SavedListings {
   const store = useStore<RootState>();
+  const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
   const savedIds = useAppSelector(selectSavedListingIds);
   const excludedUserIds = useAppSelector(selectExcludedUserIds);
@@ -88,6 +89,10 @@ export function useSavedListings(): SavedListings {
   const loadedItems =
     query.data?.pages.flatMap((page) => page.items) ??
     (isOffline ? findCachedItems(store.getState(), savedIds) : undefined);
+
+  useEffect(() => {
+    dispatch(savedListingIdsRequested());
+  }, [dispatch]);
 
   return {
     items: loadedItems
@@ -99,6 +104,9 @@ export function useSavedListings(): SavedListings {
       ),
     error: query.isError ? query.error : undefined,
     paging: getPaging(query),
-    refetch: () => query.refetch(),
+    refetch() {
+      dispatch(savedListingIdsRequested());
+      return query.refetch();
+    },
   };
 }

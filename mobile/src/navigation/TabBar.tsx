@@ -38,14 +38,18 @@ function Tab({ name, isActive, badge, onPress }: TabProps): ReactElement {
       onPress={onPress}
       className="flex-1 items-center justify-center"
     >
-      {isMapTab && <Gradient className="absolute h-[54px] w-[54px] rounded-full" />}
+      {isMapTab && (
+        <Gradient className="absolute aspect-square w-[84%] max-w-[54px] rounded-full" />
+      )}
       <View>
         <Icon
           name={isActive ? icons.active : icons.inactive}
           color={color}
           size={isMapTab ? 21 : 24}
         />
-        {badge !== undefined && <CountBadge count={badge} className="absolute -top-1.5 left-4" />}
+        {badge !== undefined && (
+          <CountBadge count={badge} className="absolute -top-1.5 left-4 border border-surface" />
+        )}
       </View>
       <Text
         variant="micro"

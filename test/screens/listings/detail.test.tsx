@@ -60,7 +60,7 @@ test("shows the poster's role, contact type, join date and last confirmation", a
 
   expect(await screen.findByText('Lives here · Phone confirmed')).toBeOnTheScreen();
   expect(screen.getByText('Joined Mar 2025')).toBeOnTheScreen();
-  expect(screen.getByText("The poster said 3 hours ago that it's available")).toBeOnTheScreen();
+  expect(screen.getByText('The poster marked it available 3 hours ago')).toBeOnTheScreen();
 });
 
 test('compares the rent with comparable listings other than itself', async () => {

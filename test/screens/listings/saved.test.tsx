@@ -150,3 +150,14 @@ test.each([
     );
   },
 );
+
+test('opening Saved shows a save that another phone made after the start', async () => {
+  const user = await openSaved([randomUUID()]);
+  await screen.findByText('No longer available');
+  await pressButton('Go back');
+  await seedSavedListings(admin, user.id, [randomUUID()]);
+
+  await pressButton('Saved');
+
+  await waitFor(() => expect(screen.queryAllByText('No longer available')).toHaveLength(2));
+});

@@ -44,7 +44,8 @@ export function AvailabilityPrompt({ listing }: { listing: Listing }): ReactElem
         </Text>
       </View>
       <Text variant="caption" color="warning">
-        “{listing.title}” leaves search on {expiryDate} unless you confirm it.
+        “{listing.title}” leaves search on {expiryDate.replace(' ', '\u00A0')} unless you confirm
+        it.
       </Text>
       <View className="mt-2 flex-row flex-wrap gap-2">
         <Button

@@ -64,7 +64,7 @@ export const ListingCard = memo(function ListingCard({
           </View>
         </StoredPhoto>
         <View className="gap-0.5 p-2 pt-2.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
             <RentText listing={listing} />
             <ExtrasText listing={listing} />
           </View>

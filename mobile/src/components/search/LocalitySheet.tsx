@@ -89,7 +89,7 @@ function LocalitySearch({ cityName, onSelect, onClose }: LocalitySheetProps): Re
         <EmptyState
           illustration="search"
           title="We don't know that place"
-          message="Try a nearby locality or the city, and then move the map."
+          message="Check the spelling, or try a nearby locality or the city."
         />
       )}
     </>

@@ -12,7 +12,7 @@ const VARIANTS = {
     buttonProps: { variant: 'primary', shape: 'square' },
   },
   map: {
-    fieldClass: 'rounded-full bg-surface shadow-floating',
+    fieldClass: 'rounded-full border border-border bg-surface shadow-floating',
     buttonProps: { variant: 'floating', shape: 'round' },
   },
 } as const;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useIsOffline } from '../../hooks/device';
-import { FAILURE_MESSAGES, hasFailureReason, type QueryError } from '../../text/failureMessages';
+import { hasFailureReason, type QueryError } from '../../text/failureMessages';
 import { Banner } from '../ui';
 import { FailureBanner } from './FailureBanner';
 import { OfflineBanner } from './OfflineBanner';
@@ -30,7 +30,7 @@ export function StaleContentBanner({
       <Banner
         icon="cloud-offline-outline"
         title="Offline"
-        message={FAILURE_MESSAGES.network}
+        message="We couldn't reach Barsati."
         {...bannerProps}
       />
     );

@@ -24,7 +24,7 @@ export function EmptyState({
   const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
     <View
-      className={`w-full max-w-[360px] grow items-center justify-center gap-2 self-center ${isCompact ? 'p-2' : 'px-5 py-8'}`}
+      className={`w-full max-w-[360px] grow items-center justify-center gap-2 self-center ${isCompact ? 'py-4' : 'px-5 py-8'}`}
     >
       <Illustration name={illustration} size={isCompact ? 96 : 160} />
       <Text role="heading" variant="heading" className="mt-2 text-center">

@@ -7,15 +7,13 @@ import { ProfileForm } from './ProfileForm';
 /** The navigator replaces this screen with Home once the profile has a name. */
 export function ProfileSetupScreen(): ReactElement {
   const { signOut } = useSignOut();
-  const signOutButton = <Button label="Sign out" variant="text" size="small" onPress={signOut} />;
+  const signOutButton = (
+    <Button label="Sign out" variant="text" size="small" className="-mr-3.5" onPress={signOut} />
+  );
   return (
     <ProfileForm
       header={
-        <TabHeader
-          title="Profile Setup"
-          subtitle="Tell people who they are talking to"
-          right={signOutButton}
-        />
+        <TabHeader title="Profile Setup" subtitle="Tell people who you are" right={signOutButton} />
       }
     />
   );

@@ -1,10 +1,14 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { all, put, race, select, take, takeLatest, type SagaGenerator } from 'typed-redux-saga';
+import { put, select, takeLatest, type SagaGenerator } from 'typed-redux-saga';
 import { z } from 'zod';
 
 import { savedListingEndpoints } from '../endpoints/savedListings';
 import { connectionRenewed } from '../slices/device';
-import { savedListingIdsReceived, selectConfirmedSavedListingIds } from '../slices/savedListings';
+import {
+  savedListingIdsReceived,
+  savedListingIdsRequested,
+  selectConfirmedSavedListingIds,
+} from '../slices/savedListings';
 import type { AccountFeature } from './accountFeature';
 import { retryUntilAnswered } from './retryUntilAnswered';
 import { persistCache, restoreState, type StoredState } from './storedState';
@@ -17,6 +21,7 @@ const storedListingIds: StoredState<string[]> = {
 };
 
 const isRefreshTrigger = isAnyOf(
+  savedListingIdsRequested,
   connectionRenewed,
   savedListingEndpoints.setListingSaved.matchFulfilled,
 );
@@ -34,9 +39,7 @@ export const savedListingsFeature: AccountFeature = {
 
     // A finished save cancels a running refresh, whose reply could be older than the save.
     yield* takeLatest(isRefreshTrigger, refreshIds);
-    yield* all([
-      persistCache(userId, storedListingIds),
-      race([refreshIds(), take(isRefreshTrigger)]),
-    ]);
+    yield* put(savedListingIdsRequested());
+    yield* persistCache(userId, storedListingIds);
   },
 };

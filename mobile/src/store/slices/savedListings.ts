@@ -1,4 +1,4 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { SavedListingChange } from '../../api/savedListings';
 import { savedListingEndpoints } from '../endpoints/savedListings';
@@ -44,6 +44,7 @@ export const savedListingsSlice = createSlice({
   },
 });
 
+export const savedListingIdsRequested = createAction('savedListings/idsRequested');
 export const { savedListingIdsReceived } = savedListingsSlice.actions;
 export const { selectConfirmedSavedListingIds } = savedListingsSlice.selectors;
 

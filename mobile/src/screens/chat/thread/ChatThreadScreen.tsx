@@ -87,7 +87,7 @@ export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactEle
       footer={renderFooter()}
       className="border-t border-border bg-background"
     >
-      <OfflineBanner message="Sends when you reconnect." className="mx-4 my-2" />
+      <OfflineBanner message="Messages send when you reconnect." className="mx-4 my-2" />
       <MessageList
         ref={listRef}
         thread={thread}

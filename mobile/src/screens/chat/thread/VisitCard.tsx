@@ -40,7 +40,7 @@ export function VisitCard({
   const userId = useOwnProfile().id;
   const allowedResponses = getAllowedVisitResponses(visit, userId, currentTime);
   const alignmentClass = visit.proposerId === userId ? 'self-end' : 'self-start';
-  const cardClass = `w-[280px] max-w-full rounded-[20px] bg-surface px-4 pb-1.5 pt-4 ${alignmentClass}`;
+  const cardClass = `w-[280px] max-w-[88%] rounded-[20px] bg-surface px-4 pb-1.5 pt-4 ${alignmentClass}`;
 
   if (onChange && allowedResponses.includes('accepted')) {
     return (

@@ -20,7 +20,11 @@ export function OwnerActions({ listing }: { listing: Listing }): ReactElement {
         onPress={() => navigation.navigate('EditListing', { listingId: listing.id })}
         className="grow"
       />
-      <ListingStatusButton listing={listing} className="grow" />
+      <ListingStatusButton
+        listing={listing}
+        variant={listing.status === 'active' ? 'secondary' : 'primary'}
+        className="grow"
+      />
     </View>
   );
 }

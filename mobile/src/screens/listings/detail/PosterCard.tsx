@@ -29,7 +29,7 @@ export function PosterCard({ listing }: { listing: Listing }): ReactElement {
         <View className="border-t border-border pt-3">
           <IconCaption
             icon="time-outline"
-            text={`The poster said ${formatInlineAge(confirmedAt, currentTime)} that it's available`}
+            text={`The poster marked it available ${formatInlineAge(confirmedAt, currentTime)}`}
           />
         </View>
       )}

@@ -45,7 +45,7 @@ function ShareOptions({ listing, onShared }: ShareOptionsProps): ReactElement {
           </Text>
         </View>
       </View>
-      <OfflineBanner message="Reconnect to share the photo" />
+      <OfflineBanner message="Connect to share the photo." />
       <FailureBanner error={textRequest.error ?? photoRequest.error} />
       <View className="gap-2">
         <Button

@@ -71,7 +71,7 @@ export function MyRequirementsScreen({ navigation }: ScreenProps<'MyRequirements
     );
   }
   return (
-    <Screen header={header}>
+    <Screen header={header} className="pt-2">
       <StaleContentBanner
         query={query}
         offlineMessage="Connect to make changes"

@@ -27,7 +27,7 @@ export function WizardHeader({ stepIndex, status }: WizardHeaderProps): ReactEle
         {WIZARD_STEPS.map((step, index) => (
           <View
             key={step}
-            className={`h-[5px] flex-1 rounded-full ${index <= stepIndex ? 'bg-primary' : 'bg-fill'}`}
+            className={`h-[5px] flex-1 rounded-full ${index <= stepIndex ? 'bg-primary' : 'bg-border'}`}
           />
         ))}
       </View>
