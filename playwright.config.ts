@@ -31,12 +31,10 @@ export default defineConfig({
   },
   projects: [
     { name: 'journey', testMatch: '*.spec.ts' },
-    { name: 'bulk-data', testMatch: 'bulkData.setup.ts' },
     ...VIEWPORTS.flatMap((viewport) =>
       (['light', 'dark'] as const).map((colorScheme) => ({
         name: `${colorScheme}-${viewport.width}`,
         testMatch: 'screenshots/*.ts',
-        dependencies: ['bulk-data'],
         use: { viewport, colorScheme },
       })),
     ),
