@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 
+// Stops the Admin SDK from probing for a Google Cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
 const PREVIEW_PORT = 18081;
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 const VIEWPORTS = [

@@ -9,6 +9,9 @@ import { writeReports } from './reports';
 import { TEST_LOGINS } from './users';
 import { writeListings, writeRequirement } from './writePosts';
 
+// Stops the Admin SDK from probing for a Google Cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
 async function seedEmulators(): Promise<void> {
   if (!process.env.FIRESTORE_EMULATOR_HOST)
     throw new Error('FIRESTORE_EMULATOR_HOST is not set: the seed runs only on the emulators');
