@@ -21,3 +21,16 @@ test('the back button closes the pin picker, and then goes back one step', async
 
   expect(await screen.findByRole('radio', { name: 'PG' })).toBeChecked();
 });
+
+test('the back button closes a sheet and keeps the step under it', async () => {
+  await app.launchAsNewUser();
+  await pressButton('Post a listing');
+  await completeBasicsStep();
+  await pressButton('Search for the address');
+  await screen.findByLabelText('Search localities');
+
+  pressBackButton();
+
+  expect(await waitForStep(2)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Search localities')).not.toBeOnTheScreen();
+});

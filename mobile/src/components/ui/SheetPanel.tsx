@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
-import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ import {
 } from './sheetContext';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { useAndroidBackButton } from './useAndroidBackButton';
 
 const ANIMATION_CONFIG = {
   duration: SHEET_ANIMATION_DURATION_MS,
@@ -54,16 +55,7 @@ export function SheetPanel({
     else if (swipeCloseCount > 0) sheetRef.current?.expand();
   }, [isOpen, swipeCloseCount]);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-
-  useEffect(() => {
-    if (!isTopmost) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isTopmost]);
+  useAndroidBackButton(isTopmost, onClose);
 
   function handleSwipeClose(): void {
     if (!isOpen) return;
