@@ -163,3 +163,14 @@ test('Moderation and an uncached listing with no reply', async ({ page, phone })
   await phone.waitForText("We couldn't load this");
   await phone.saveScreenshot('moderation-error');
 });
+
+test('an empty Moderation queue', async ({ page, phone }) => {
+  await openModeration(phone);
+  // Other scenarios share the queue, so this page asks for a source that no report has.
+  await page.route('**/Listen/**', (route) =>
+    route.continue({ postData: route.request().postData()?.replace('automatic', 'unused') }),
+  );
+  await phone.press('Automatic flags', 'radio');
+  await phone.waitForText('All clear');
+  await phone.saveScreenshot('moderation-empty');
+});
