@@ -1,5 +1,6 @@
 import { isIndianMobileNumber, type CallableInput } from '@barsati/domain';
 import * as logger from 'firebase-functions/logger';
+import ipaddr from 'ipaddr.js';
 
 import type { ServerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
@@ -7,6 +8,14 @@ import { describeError } from '../services/describeError';
 import { consumeCodeQuota, releaseCodeQuota, type RateLimitKey } from './codeRateLimits';
 import { hashContact, hashIpAddress } from './hashes';
 import { generateCode, storeCode } from './signInCodes';
+
+const NETWORK_PREFIX_BYTE_COUNT = 8;
+
+/** One subscriber holds a whole IPv6 /64. An IPv4 address, also an IPv4-mapped one, is kept whole. */
+function getNetworkPrefix(ipAddress: string): string {
+  if (!ipaddr.isValid(ipAddress)) return ipAddress;
+  return ipaddr.process(ipAddress).toByteArray().slice(0, NETWORK_PREFIX_BYTE_COUNT).join('.');
+}
 
 /** Reads no account, so the reply is the same for known and unknown contacts. */
 export async function requestCode(
@@ -22,7 +31,7 @@ export async function requestCode(
   const contactKey: RateLimitKey = { scope: 'contact', hash: hashContact(context, contact.value) };
   // In this order, an IP address over its limit cannot use up the quota of a contact.
   if (ipAddress !== null) {
-    const hash = hashIpAddress(context, ipAddress);
+    const hash = hashIpAddress(context, getNetworkPrefix(ipAddress));
     await consumeCodeQuota(firestore, { scope: 'ipAddress', hash }, requestTime);
   }
   await consumeCodeQuota(firestore, contactKey, requestTime);

@@ -100,6 +100,27 @@ test("limits the last X-Forwarded-For address without using the contact's quota"
   await expect(requestCode(EMAIL, '203.0.113.8')).resolves.toBeUndefined();
 });
 
+test.each([
+  ['an IPv6 /64', (index) => `2001:db8:0:1:${index}::1`, '2001:0DB8::1:f:f:f:f', '2001:db8:0:2::1'],
+  [
+    'both forms of an IPv4 address',
+    () => '::ffff:203.0.113.7',
+    '203.0.113.7',
+    '::ffff:203.0.113.8',
+  ],
+])('applies one limit to %s', async (_name, buildAddress, limitedAddress, otherAddress) => {
+  for (let index = 0; index < MAX_HOURLY_CODES_PER_IP_ADDRESS; index += 1) {
+    await requestCode(`user${index}@example.com`, buildAddress(index));
+  }
+
+  await expectRefusal(requestCode(EMAIL, limitedAddress), 'code_rate_limited');
+  await expect(requestCode(EMAIL, otherAddress)).resolves.toBeUndefined();
+});
+
+test('accepts an X-Forwarded-For entry that is not an IP address', async () => {
+  await expect(requestCode(EMAIL, 'unknown')).resolves.toBeUndefined();
+});
+
 describe('a failed delivery', () => {
   async function failDelivery() {
     const error = Object.assign(new Error(`550 ${EMAIL} is unknown`), { responseCode: 550 });
