@@ -9,8 +9,18 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmationSheet } from './ui';
 
+interface DiscardChangesSheetProps {
+  hasChanges: boolean;
+  message?: string;
+  onDiscard?: () => void;
+}
+
 /** While `hasChanges` is true, asks before any way of leaving the screen. */
-export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }): ReactElement {
+export function DiscardChangesSheet({
+  hasChanges,
+  message = 'What you changed here has not been saved.',
+  onDiscard,
+}: DiscardChangesSheetProps): ReactElement {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   const route = useRoute();
@@ -21,6 +31,7 @@ export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }): Re
   });
 
   function discardChanges(): void {
+    onDiscard?.();
     if (pendingAction !== null) navigation.dispatch(pendingAction);
     setPendingAction(null);
   }
@@ -29,7 +40,7 @@ export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }): Re
     <ConfirmationSheet
       isOpen={pendingAction !== null}
       title="Discard your changes?"
-      message="What you changed here has not been saved."
+      message={message}
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       onConfirm={discardChanges}

@@ -4,6 +4,7 @@ import { useContext } from 'react';
 import { OwnProfileContext } from '../context/OwnProfileContext';
 import { selectHasDraft } from '../store/slices/draft';
 import { selectUnsentMessageCount } from '../store/slices/messageQueue';
+import { selectHasRequirementDraft } from '../store/slices/requirementDraft';
 import { selectSettings, signOutRequested } from '../store/slices/session';
 import { useAppDispatch, useAppSelector } from './store';
 
@@ -21,7 +22,8 @@ export function useSettings(): Settings {
 
 interface SignOut {
   signOut: () => void;
-  hasDraft: boolean;
+  hasListingDraft: boolean;
+  hasRequirementDraft: boolean;
   unsentMessageCount: number;
 }
 
@@ -29,7 +31,8 @@ export function useSignOut(): SignOut {
   const dispatch = useAppDispatch();
   return {
     signOut: () => dispatch(signOutRequested()),
-    hasDraft: useAppSelector(selectHasDraft),
+    hasListingDraft: useAppSelector(selectHasDraft),
+    hasRequirementDraft: useAppSelector(selectHasRequirementDraft),
     unsentMessageCount: useAppSelector(selectUnsentMessageCount),
   };
 }

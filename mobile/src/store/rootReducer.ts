@@ -6,6 +6,7 @@ import { conversationsSlice } from './slices/conversations';
 import { deviceSlice } from './slices/device';
 import { draftSlice } from './slices/draft';
 import { messageQueueSlice } from './slices/messageQueue';
+import { requirementDraftSlice } from './slices/requirementDraft';
 import { savedListingsSlice } from './slices/savedListings';
 import { searchSlice } from './slices/search';
 import { sessionEnded, sessionSlice } from './slices/session';
@@ -18,6 +19,7 @@ const combinedReducer = combineSlices(
   deviceSlice,
   draftSlice,
   messageQueueSlice,
+  requirementDraftSlice,
   savedListingsSlice,
   searchSlice,
   sessionSlice,

@@ -4,6 +4,7 @@ import {
   formatAge,
   formatContact,
   formatDistance,
+  formatList,
   formatWaitDuration,
   getFirstName,
 } from './formats';
@@ -19,6 +20,14 @@ test.each([
   [30 * DAY_MS, '8 Feb'],
 ])('formats an age of %d ms as %s', (ageMs, expectedText) => {
   expect(formatAge(CURRENT_TIME - ageMs, CURRENT_TIME)).toBe(expectedText);
+});
+
+test.each([
+  [['A'], 'A'],
+  [['A', 'B'], 'A and B'],
+  [['A', 'B', 'C'], 'A, B and C'],
+])('formats the list %j as %s', (items, expectedText) => {
+  expect(formatList(items)).toBe(expectedText);
 });
 
 test.each([

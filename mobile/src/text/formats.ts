@@ -16,6 +16,11 @@ export function joinDetails(parts: (string | null | undefined | false)[]): strin
   return parts.filter(Boolean).join(' · ');
 }
 
+/** "A", "A and B", "A, B and C". */
+export function formatList(items: string[]): string {
+  return [...items.slice(0, -2), items.slice(-2).join(' and ')].join(', ');
+}
+
 /** Skips leading initials, as in "K. S. Chithra". */
 export function getFirstName(name: string): string {
   return name.split(/[\s.]+/).find((word) => word.length > 1) ?? name;

@@ -45,6 +45,38 @@ test('Post Requirement', async ({ page, phone }) => {
   await phone.saveScreenshot('my-requirements-published');
 });
 
+test('Post Requirement with a restored draft', async ({ page, phone }) => {
+  const user = await phone.signInAsNewUser({ ...VIEWER, city: CITY });
+  await phone.waitForText(/^Hi, /);
+  const draft = {
+    requirementId: crypto.randomUUID(),
+    values: {
+      localities: LOCALITIES,
+      budgetMin: '8000',
+      budgetMax: '12000',
+      moveInDate: getCalendarDate(Date.now() - 2 * DAY_MS),
+      propertyType: 'room',
+      lifestyleTags: VIEWER.lifestyleTags,
+      note: '',
+    },
+  };
+  await page.evaluate(
+    ([key, json]) => localStorage.setItem(key, json),
+    [`v1/${user.id}/requirementDraft`, JSON.stringify(draft)],
+  );
+  await page.goto('/');
+  await phone.openTab('Me');
+  await phone.press('Sign out');
+  await phone.waitForText('your draft requirement');
+  await phone.saveScreenshot('me-sign-out-requirement-draft');
+  await phone.press('Cancel');
+
+  await phone.press(/^My Requirements/);
+  await phone.press('Post your requirement');
+  await phone.waitForText('Choose today or a later date');
+  await phone.saveScreenshot('post-requirement-restored');
+});
+
 test('My Requirements', async ({ phone }) => {
   const user = await seedUser(admin, { ...VIEWER, city: CITY });
   const fields = { userId: user.id, localities: LOCALITIES, lifestyleTags: VIEWER.lifestyleTags };

@@ -1,4 +1,5 @@
 import { DAY_MS, getCalendarDate, MAX_ACTIVE_REQUIREMENTS } from '@barsati/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { seedUser } from '../../../dev/factories/documents';
@@ -159,7 +160,159 @@ describe('Post Requirement', () => {
   });
 });
 
+describe('The requirement draft', () => {
+  const NOTE = 'Near the metro';
+  const getDraftKey = (user: { id: string }) => `v1/${user.id}/requirementDraft`;
+  const readDraft = async (user: { id: string }) =>
+    JSON.parse(await AsyncStorage.getItem(getDraftKey(user)));
+  const waitForDraftRemoval = (user: { id: string }) =>
+    waitFor(async () => expect(await readDraft(user)).toBeNull());
+
+  async function createDraft() {
+    const user = await openForm();
+    await fillRequiredFields();
+    await enterText('Note (optional)', NOTE);
+    await app.waitForStoredText(user, 'requirementDraft', NOTE);
+    return user;
+  }
+
+  async function restartAndOpenMyRequirements() {
+    await app.restart();
+    await openMeRow('My Requirements');
+  }
+
+  async function restartAndOpenForm() {
+    await restartAndOpenMyRequirements();
+    await pressButton('Post a requirement');
+  }
+
+  async function publishWithLostResponse() {
+    dropNextResponse('publishRequirement');
+    await pressButton('Publish');
+    await screen.findByText(/We couldn't reach Barsati/);
+  }
+
+  test('restores incomplete and invalid input after a restart', async () => {
+    const user = await openForm();
+    await pressRadio('PG');
+    await enterText('Maximum budget', 'not sure');
+    await app.waitForStoredText(user, 'requirementDraft', 'not sure');
+
+    await restartAndOpenForm();
+
+    expect(await screen.findByDisplayValue('not sure')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'PG' })).toBeChecked();
+  });
+
+  test('is removed by a publish', async () => {
+    const user = await createDraft();
+
+    await pressButton('Publish');
+
+    await screen.findByText('1 of 3 active');
+    await waitForDraftRemoval(user);
+  });
+
+  test('is removed by Discard, also with no edit since the restart', async () => {
+    const user = await createDraft();
+    await restartAndOpenForm();
+
+    await pressButton('Go back');
+    await pressButton('Discard changes');
+
+    await waitForDraftRemoval(user);
+  });
+
+  test('is removed when the only change is undone', async () => {
+    const user = await openForm();
+    await enterText('Note (optional)', NOTE);
+    await app.waitForStoredText(user, 'requirementDraft', NOTE);
+
+    await enterText('Note (optional)', '');
+
+    await waitForDraftRemoval(user);
+  });
+
+  test('leaves one requirement, with the latest input, after a lost response and a restart', async () => {
+    const user = await createDraft();
+    await publishWithLostResponse();
+    await restartAndOpenForm();
+
+    await enterText('Note (optional)', 'Near a park');
+    await pressButton('Publish');
+
+    await screen.findByText('Your requirement is live');
+    expect(await readRequirements(user)).toMatchObject([{ note: 'Near a park' }]);
+  });
+
+  test('is removed when its requirement is closed after a lost response', async () => {
+    const user = await createDraft();
+    await publishWithLostResponse();
+    await restartAndOpenMyRequirements();
+
+    await pressButton('Close requirement');
+
+    await waitForDraftRemoval(user);
+  });
+
+  test('opens at the limit of active requirements', async () => {
+    const user = await createDraft();
+    await Promise.all(
+      ACTIVE_REQUIREMENTS_AT_LIMIT.map(() => app.seedRequirement({ userId: user.id })),
+    );
+
+    await restartAndOpenForm();
+
+    expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
+  });
+
+  test('shows the error of a past move-in date until the date is changed', async () => {
+    const user = await createDraft();
+    const draft = await readDraft(user);
+    draft.values.moveInDate = getCalendarDate(Date.now() - 2 * DAY_MS);
+    await AsyncStorage.setItem(getDraftKey(user), JSON.stringify(draft));
+
+    await restartAndOpenForm();
+    const dateError = await screen.findByText('Choose today or a later date');
+
+    await chooseMoveInDate(10);
+    await waitFor(() => expect(dateError).not.toBeOnTheScreen());
+  });
+
+  test('is neither read nor changed by Edit Requirement', async () => {
+    const user = await createDraft();
+    await app.seedRequirement({ userId: user.id, note: 'Published note' });
+    await restartAndOpenMyRequirements();
+
+    await pressButton('Edit');
+    await screen.findByDisplayValue('Published note');
+    await enterText('Note (optional)', 'Edited note');
+    await pressButton('Save');
+    await pressButton('Post a requirement');
+
+    expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
+  });
+
+  test('makes sign-out ask first', async () => {
+    await createDraft();
+    await app.restart();
+
+    await openMeRow('Sign out');
+
+    expect(await screen.findByText('This discards your draft requirement.')).toBeOnTheScreen();
+  });
+});
+
 describe('My Requirements', () => {
+  test('disables Edit offline', async () => {
+    await openMyRequirements([{}]);
+    await screen.findByText('1 of 3 active');
+
+    app.setOffline(true);
+
+    expect(screen.getByRole('button', { name: 'Edit' })).toBeDisabled();
+  });
+
   test('closes a requirement, with Undo', async () => {
     await openMyRequirements([{}]);
 

@@ -46,6 +46,7 @@ export function RequirementActions({ requirement }: { requirement: Requirement }
         icon="create-outline"
         variant="secondary"
         size="small"
+        isDisabled={isOffline}
         className="grow"
       />
       <Button

@@ -2,15 +2,16 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmationSheet, MenuRow } from '../../components/ui';
 import { useSignOut } from '../../hooks/session';
-import { formatCount } from '../../text/formats';
+import { formatCount, formatList } from '../../text/formats';
 
 /** Signs out at once, unless that would discard a draft or unsent messages. */
 export function SignOutRow(): ReactElement {
-  const { signOut, hasDraft, unsentMessageCount } = useSignOut();
+  const { signOut, hasListingDraft, hasRequirementDraft, unsentMessageCount } = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const unsavedItems = [];
-  if (hasDraft) unsavedItems.push('your draft listing');
+  if (hasListingDraft) unsavedItems.push('your draft listing');
+  if (hasRequirementDraft) unsavedItems.push('your draft requirement');
   if (unsentMessageCount > 0) unsavedItems.push(formatCount(unsentMessageCount, 'unsent message'));
 
   return (
@@ -24,7 +25,7 @@ export function SignOutRow(): ReactElement {
       <ConfirmationSheet
         isOpen={isConfirming}
         title="Sign out?"
-        message={`This discards ${unsavedItems.join(' and ')}.`}
+        message={`This discards ${formatList(unsavedItems)}.`}
         confirmLabel="Discard and sign out"
         onConfirm={signOut}
         onClose={() => setIsConfirming(false)}

@@ -106,6 +106,7 @@ export function selectListedRequirement(
   return [...ownRequirements, ...searchResults].find(({ id }) => id === requirementId);
 }
 
+export const requirementEndpoints = requirementsApi.endpoints;
 export const {
   useSearchRequirementsInfiniteQuery,
   useGetRequirementQuery,

@@ -11,6 +11,7 @@ import { chatFeature } from './chat';
 import { postingFeature } from './posting';
 import { profileFeature } from './profile';
 import { pushFeature } from './push';
+import { requirementDraftFeature } from './requirementDraft';
 import { runAndLogError } from './runAndLogError';
 import { savedListingsFeature } from './savedListings';
 import { searchFeature } from './search';
@@ -21,6 +22,7 @@ const ACCOUNT_FEATURES = [
   searchFeature,
   savedListingsFeature,
   postingFeature,
+  requirementDraftFeature,
   chatFeature,
   pushFeature,
 ];

@@ -24,7 +24,7 @@ export function* restoreState<Value>(
   if (value !== undefined) yield* put(createRestoreAction(value));
 }
 
-/** Saves a cache shortly after each change, until cancelled. A failed save loses no user data. */
+/** Saves a cache shortly after each change, until cancelled. A failed save is only logged. */
 export function* persistCache<Value>(
   userId: string,
   { key, selectValue }: StoredState<Value>,

@@ -1,11 +1,11 @@
 import { MAX_ACTIVE_REQUIREMENTS, type RequirementFormValues } from '@barsati/domain';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 
 import { LoadingState } from '../../../components/states/LoadingState';
 import { Button, EmptyState, Screen, ScreenHeader, useToast } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/device';
 import { usePushPermissionRequest } from '../../../hooks/push';
+import { useRequirementDraft } from '../../../hooks/requirementDraft';
 import {
   useActiveRequirementCount,
   useGetOwnRequirementsQuery,
@@ -44,7 +44,10 @@ export function PostRequirementScreen({
   const ownRequirementsQuery = useGetOwnRequirementsQuery();
   const activeCount = useActiveRequirementCount();
   const [publishRequirement, mutation] = usePublishRequirementMutation();
-  const [requirementId] = useState(randomUUID);
+  const { requirementId, restoredValues, setDraftValues } = useRequirementDraft();
+  const isRestored = restoredValues !== undefined;
+  // A restored draft can already be on the server, if the response to its publish was lost.
+  const isRetry = isRestored || mutation.isError;
 
   // The server enforces the limit too, so a count that cannot load does not withhold the form.
   const canOpenForm =
@@ -52,7 +55,7 @@ export function PostRequirementScreen({
       ? isOffline || ownRequirementsQuery.isError
       : activeCount < MAX_ACTIVE_REQUIREMENTS;
   // Once open, the form stays open, so that a later change of `activeCount` discards no input.
-  const [isFormOpen, setIsFormOpen] = useState(false);
+  const [isFormOpen, setIsFormOpen] = useState(isRestored);
   if (canOpenForm && !isFormOpen) setIsFormOpen(true);
 
   const openMyRequirements = (): void => navigation.popTo('MyRequirements');
@@ -69,11 +72,11 @@ export function PostRequirementScreen({
       <RequirementForm
         header={header}
         defaultValues={defaultValues}
+        restoredValues={restoredValues}
         submitLabel="Publish"
         mutation={mutation}
-        onSubmit={(requirement) =>
-          publishRequirement({ requirementId, requirement, isRetry: mutation.isError })
-        }
+        onSubmit={(requirement) => publishRequirement({ requirementId, requirement, isRetry })}
+        onDraftChange={setDraftValues}
         onSaved={handlePublished}
       />
     );

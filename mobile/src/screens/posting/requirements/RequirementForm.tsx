@@ -6,14 +6,21 @@ import {
 } from '@barsati/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
-import { useForm, type FieldErrors } from 'react-hook-form';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { DiscardChangesSheet } from '../../../components/DiscardChangesSheet';
 import { FailureBanner } from '../../../components/states/FailureBanner';
 import { OfflineBanner } from '../../../components/states/OfflineBanner';
-import { Button, Screen } from '../../../components/ui';
+import { Banner, Button, Screen } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/device';
 import { useSaveSuccess } from '../../../hooks/saveSuccess';
 import { hasFailureReason, type QueryError } from '../../../text/failureMessages';
@@ -23,33 +30,53 @@ interface RequirementFormProps {
   header: ReactNode;
   /** Read once. Its `moveInDate` stays valid after that date has passed. */
   defaultValues: RequirementFormValues;
+  /** A draft's values, which replace `defaultValues` and count as unsaved changes. */
+  restoredValues?: RequirementFormValues;
   submitLabel: string;
   /** The state of the mutation that `onSubmit` starts. */
   mutation: { isLoading: boolean; isSuccess: boolean; error?: QueryError };
   onSubmit: (requirement: RequirementInput) => unknown;
+  /** Receives the unsaved values at each change, and null when there are none. */
+  onDraftChange?: (values: RequirementFormValues | null) => void;
   onSaved: () => void;
 }
 
 export function RequirementForm({
   header,
   defaultValues,
+  restoredValues,
   submitLabel,
   mutation: { isLoading, isSuccess, error },
   onSubmit,
+  onDraftChange,
   onSaved,
 }: RequirementFormProps): ReactElement {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, getValues, setValue } = useForm({
     resolver: zodResolver(
       requirementInputSchema.safeExtend({
         moveInDate: createAllowedDateSchema(defaultValues.moveInDate),
       }),
     ),
     mode: 'onTouched',
-    defaultValues,
+    defaultValues: restoredValues ?? defaultValues,
   });
+  const values = useWatch({ control });
+  const hasChanges = (formState.isDirty || restoredValues !== undefined) && !isSuccess;
+
+  const reportDraft = useEffectEvent(() => onDraftChange?.(hasChanges ? getValues() : null));
+  useEffect(() => {
+    reportDraft();
+  }, [values, hasChanges]);
+
+  // The date can have passed since it was stored. Only a touched field is validated again on change.
+  const restoredDate = restoredValues?.moveInDate;
+  useEffect(() => {
+    if (restoredDate)
+      setValue('moveInDate', restoredDate, { shouldTouch: true, shouldValidate: true });
+  }, [restoredDate, setValue]);
 
   useSaveSuccess(isSuccess, onSaved);
 
@@ -89,8 +116,11 @@ export function RequirementForm({
       isScrollable
       className="gap-5"
     >
+      {restoredValues && (
+        <Banner tone="neutral" icon="document-text-outline" message="Continuing your draft" />
+      )}
       <RequirementFields control={control} />
-      <DiscardChangesSheet hasChanges={formState.isDirty && !isSuccess} />
+      <DiscardChangesSheet hasChanges={hasChanges} onDiscard={() => onDraftChange?.(null)} />
     </Screen>
   );
 }
