@@ -12,6 +12,8 @@ test('Listings, locality search and filters', async ({ page, phone }) => {
   await phone.saveScreenshot('locality-search');
   await phone.enterText('Search localities', 'zzzzqq');
   await phone.saveScreenshot('locality-search-empty');
+  await phone.enterText('Search localities', 'कोरमंगला');
+  await phone.saveScreenshot('locality-search-non-latin');
   await phone.enterText('Search localities', 'kora');
   await phone.press('Koramangala');
   await phone.waitForText('Newest first');

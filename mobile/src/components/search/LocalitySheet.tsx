@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useRecentLocalities, useSearchActions } from '../../hooks/searchCriteria';
 import type { LocalityKind } from '../../services/geocoder/geocoder';
-import { EmptyState, MenuRow, Sheet, Text, type IconName } from '../ui';
+import { MenuRow, Sheet, Text, type IconName } from '../ui';
+import { NoPlaceResults } from './NoPlaceResults';
 import { SearchInput } from './SearchInput';
 
 const KIND_ICONS: Record<LocalityKind, IconName> = {
@@ -86,8 +87,8 @@ function LocalitySearch({ cityName, onSelect, onClose }: LocalitySheetProps): Re
         {results.map((result) => renderRow(result, KIND_ICONS[result.kind]))}
       </View>
       {query !== '' && results.length === 0 && (
-        <EmptyState
-          illustration="search"
+        <NoPlaceResults
+          query={query}
           title="We don't know that place"
           message="Check the spelling, or try a nearby locality or the city."
         />

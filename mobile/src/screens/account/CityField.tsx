@@ -1,8 +1,9 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { NoPlaceResults } from '../../components/search/NoPlaceResults';
 import { SearchInput } from '../../components/search/SearchInput';
-import { EmptyState, MenuRow, SelectField, Sheet } from '../../components/ui';
+import { MenuRow, SelectField, Sheet } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 
 function CitySearch({ onSelect }: { onSelect: (cityName: string) => void }): ReactElement {
@@ -37,8 +38,8 @@ function CitySearch({ onSelect }: { onSelect: (cityName: string) => void }): Rea
         ))}
       </View>
       {cities.length === 0 && (
-        <EmptyState
-          illustration="search"
+        <NoPlaceResults
+          query={query}
           title="We don't know that city"
           message="Check the spelling, or choose the nearest town."
         />

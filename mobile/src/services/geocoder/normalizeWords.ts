@@ -30,6 +30,12 @@ const LETTER_VARIANTS = new Map(
   Object.entries({ ck: 'k', ee: 'i', oo: 'u', ph: 'f', q: 'k', w: 'v', x: 'ks', y: 'i', z: 'j' }),
 );
 const LETTER_VARIANT_PATTERN = new RegExp([...LETTER_VARIANTS.keys()].join('|'), 'g');
+/** The blocks from Greek to Vedic and from CJK to Hangul, which include every Indian script. */
+const NON_LATIN_PATTERN = /[\u0370-\u1cff\u2e80-\ud7ff]/;
+
+export function hasNonLatinScript(text: string): boolean {
+  return NON_LATIN_PATTERN.test(text);
+}
 
 export function isDigit(character: string): boolean {
   return character >= '0' && character <= '9';
