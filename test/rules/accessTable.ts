@@ -48,6 +48,7 @@ const OWNER_READS = { owner: READ, suspended: READ, deleted: READ };
 const OWNER_WRITES = { ...OWNER_READS, owner: READ_WRITE };
 
 const SERVER_ONLY_COLLECTIONS = [
+  'contactLinks',
   'deletedListings',
   'deletions',
   'images',

@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 /** The document also holds `deletedAt`, and exists from the deletion until the purge. */
 const deletionSchema = z.object({
-  /** Null when the Auth user was removed outside the app. */
+  /** Null when the account had neither a contact link nor a contact in Auth. */
   contactHash: z.string().nullable(),
   /** The newest account that was created with the same contact. */
   successorId: z.string().nullable(),

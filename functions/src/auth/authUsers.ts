@@ -20,6 +20,13 @@ export function createAuthUser(auth: Auth, contact: Contact): Promise<UserRecord
   return auth.createUser({ uid: randomUUID(), ...toAuthFields(contact) });
 }
 
+/** Puts `contact` back on an Auth user that its client changed or deleted. */
+export async function restoreAuthUser(auth: Auth, userId: string, contact: Contact): Promise<void> {
+  const { users } = await auth.getUsers([{ uid: userId }]);
+  if (users.length > 0) await auth.updateUser(userId, toAuthFields(contact));
+  else await auth.createUser({ uid: userId, ...toAuthFields(contact) });
+}
+
 /** Succeeds when the user does not exist. */
 export async function deleteAuthUser(auth: Auth, userId: string): Promise<void> {
   try {

@@ -9,6 +9,7 @@ import { readConversation } from '../support/conversations';
 import { storeImages } from '../support/photos';
 import { PERSONAL_TEXT, seedPopulatedAccount } from '../support/populatedAccount';
 import { readReports } from '../support/reports';
+import { signIn } from '../support/signIn';
 
 jest.mock('firebase-functions/logger');
 
@@ -83,6 +84,8 @@ test("leaves none of the user's text or photos in any collection or the MediaSto
 });
 
 test("leaves the user's id only in records that outlive the account", async () => {
+  await signIn(server, account.user.email);
+  server.setCurrentTime(DELETION_TIME);
   await dismissReports();
 
   await deleteAndPurge();

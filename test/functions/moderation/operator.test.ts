@@ -1,9 +1,13 @@
 import { getListingPath, getProfilePath, getRequirementPath } from '@barsati/domain';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
 import { seedListing, seedRequirement, seedUser } from '../../../dev/factories/documents';
 import { runOperator } from '../../../scripts/operatorCommands';
 import { readDocument } from '../../support/readDocuments';
 import { setUpTestServer } from '../../support/testServer';
+import { signIn } from '../support/signIn';
 
 const HIDDEN_AS_FAKE = { status: 'hidden', hiddenReason: 'fake' } as const;
 const server = setUpTestServer();
@@ -99,6 +103,38 @@ test.each([
   ['promote user-1', 'Unknown command "promote"'],
 ])('"%s" fails with "%s"', async (commandLine, expected) => {
   await expect(runCommand(...commandLine.split(' '))).rejects.toThrow(expected);
+});
+
+describe('link-contacts', () => {
+  async function linkContacts(hmacSecret = server.getHmacSecret()) {
+    const directory = await mkdtemp(join(tmpdir(), 'operator-'));
+    const secretPath = join(directory, 'hmac-secret');
+    await writeFile(secretPath, hmacSecret);
+    return runCommand('link-contacts', secretPath).finally(() =>
+      rm(directory, { recursive: true }),
+    );
+  }
+
+  test('links an account that has not signed in since release 1.0.0', async () => {
+    const user = await seedUser(server);
+
+    await linkContacts();
+    await server.auth.deleteUser(user.id);
+
+    expect(await signIn(server, user.email)).toMatchObject({ id: user.id });
+  });
+
+  test('skips linked and deleted accounts', async () => {
+    await signIn(server, 'meera@example.com');
+    await seedUser(server, { deletedAt: 1 });
+    await seedUser(server);
+
+    expect(await linkContacts()).toBe('Linked 1 account(s)');
+  });
+
+  test('refuses an empty file', async () => {
+    await expect(linkContacts('')).rejects.toThrow('Expected HMAC_SECRET');
+  });
 });
 
 test('prints the usage for --help', async () => {
