@@ -82,6 +82,7 @@ export async function writeActivity(admin: AdminClients, listings: Listing[]): P
       proposedAt: currentTime - 55 * MINUTE_MS,
       startsAt,
       status: 'accepted',
+      unseenByUserId: null,
     },
   });
   await writeChat(admin, {

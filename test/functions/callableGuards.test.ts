@@ -72,6 +72,7 @@ describe('the wrong user', () => {
     'markConversationRead',
     'proposeVisit',
     'setVisitStatus',
+    'markVisitSeen',
     'createReport',
   ];
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { codeSchema, contactSchema } from '../account/contact';
-import { visitResponseSchema } from '../chat/visit';
+import { visitResponseSchema, visitSchema } from '../chat/visit';
 import {
   conversationIdSchema,
   documentIdSchema,
@@ -38,6 +38,7 @@ const inputSchemas = {
   markConversationRead: conversationRequestSchema.extend({ lastReadMessageId: documentIdSchema }),
   proposeVisit: visitRequestSchema.extend({ startsAt: z.int() }),
   setVisitStatus: visitRequestSchema.extend({ status: visitResponseSchema }),
+  markVisitSeen: visitRequestSchema.extend({ status: visitSchema.shape.status }),
 
   setPushToken: z.object({ token: pushTokenSchema }),
   removePushToken: z.object({ token: pushTokenSchema }),

@@ -4,7 +4,7 @@ import { postReferenceSchema } from '../ids';
 import { instantSchema, optionalInstantSchema } from '../time/instant';
 import { messageSchema } from './message';
 import { postSummarySchema } from './postSummary';
-import { visitSchema } from './visit';
+import { visitSchema, type Visit } from './visit';
 
 export const conversationSchema = postReferenceSchema.extend({
   id: z.string(),
@@ -22,7 +22,7 @@ export const conversationSchema = postReferenceSchema.extend({
   lastReadB: optionalInstantSchema,
   unreadCountA: z.number(),
   unreadCountB: z.number(),
-  /** The participants whose unread count is above 0, for the query behind the Unread filter. */
+  /** The participants whose `getUnreadCount` is above 0, for the query behind the Unread filter. */
   unreadUserIds: z.array(z.string()),
   visit: visitSchema.nullable().default(null),
   createdAt: instantSchema,
@@ -41,8 +41,18 @@ export function getParticipantSuffix(conversation: Conversation, userId: string)
   return userId === conversation.participantA ? 'A' : 'B';
 }
 
-export function getUnreadCount(conversation: Conversation, userId: string): number {
+export function getUnreadMessageCount(conversation: Conversation, userId: string): number {
   return conversation[`unreadCount${getParticipantSuffix(conversation, userId)}`];
+}
+
+export function getUnseenVisit({ visit }: Conversation, userId: string): Visit | null {
+  return visit?.unseenByUserId === userId ? visit : null;
+}
+
+/** The number on a badge, where an unseen visit counts as one message. */
+export function getUnreadCount(conversation: Conversation, userId: string): number {
+  const visitCount = getUnseenVisit(conversation, userId) === null ? 0 : 1;
+  return getUnreadMessageCount(conversation, userId) + visitCount;
 }
 
 export function getLastReadTime(conversation: Conversation, userId: string): number | null {

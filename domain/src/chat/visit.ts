@@ -14,6 +14,8 @@ export const visitSchema = z.object({
   proposedAt: instantSchema,
   startsAt: instantSchema,
   status: z.enum(['proposed', ...visitResponseSchema.options]),
+  /** The participant who has not yet seen the other's proposal, answer or cancellation. */
+  unseenByUserId: z.string().nullable().default(null),
 });
 export type Visit = z.infer<typeof visitSchema>;
 

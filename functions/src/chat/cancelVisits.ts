@@ -11,6 +11,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { readPages } from '../core/pagination';
 import { sendPush } from '../notifications/sendPush';
+import { listUnreadUserIds } from './unreadFields';
 import { formatVisitTime } from './visitPush';
 
 type VisitPredicate = (visit: Visit, otherUserId: string) => boolean;
@@ -29,7 +30,11 @@ async function cancelVisit(
     const allowedResponses = getAllowedVisitResponses(visit, userId, context.getCurrentTime());
     if (!allowedResponses.includes('cancelled')) return null;
 
-    transaction.update(conversationRef, { 'visit.status': 'cancelled' });
+    transaction.update(conversationRef, {
+      'visit.status': 'cancelled',
+      'visit.unseenByUserId': otherUserId,
+      unreadUserIds: listUnreadUserIds(conversation, otherUserId),
+    });
     return { visit, otherUserId };
   });
   if (cancellation === null) return;

@@ -7,6 +7,7 @@ import { buildTriggerOptions, defineScheduledJob } from '../core/triggers';
 import { cancelVisitsOnBlock } from './cancelVisits';
 import { handleMessageCreated } from './handleMessageCreated';
 import { markConversationRead } from './markConversationRead';
+import { markVisitSeen } from './markVisitSeen';
 import { proposeVisit } from './proposeVisit';
 import { sendVisitReminders } from './sendVisitReminders';
 import { setVisitStatus } from './setVisitStatus';
@@ -28,6 +29,7 @@ export function createChatFunctions(context: ServerContext): FunctionExports {
     markConversationRead: defineCallable(context, 'markConversationRead', markConversationRead),
     proposeVisit: defineCallable(context, 'proposeVisit', proposeVisit, pushSecrets),
     setVisitStatus: defineCallable(context, 'setVisitStatus', setVisitStatus, pushSecrets),
+    markVisitSeen: defineCallable(context, 'markVisitSeen', markVisitSeen),
 
     handleMessageCreated: onDocumentCreated(
       buildTriggerOptions('conversations/{conversationId}/messages/{messageId}', pushSecrets),

@@ -13,6 +13,7 @@ import { RefusalError } from '../core/refusal';
 import { buildPushReceipt, getPushReceiptRef } from '../notifications/pushReceipts';
 import { sendPush } from '../notifications/sendPush';
 import { authorizeSender, parseOwnConversation } from './conversations';
+import { listUnreadUserIds } from './unreadFields';
 import { buildVisitPush } from './visitPush';
 
 /** Replaces the conversation's visit, whatever its status. */
@@ -25,13 +26,6 @@ export async function proposeVisit(
   const conversationRef = firestore.doc(getConversationPath(conversationId));
   const receiptRef = getPushReceiptRef(conversationRef, `visit_${visitId}`);
   const proposedAt = context.getCurrentTime();
-  const visit: Visit = {
-    id: visitId,
-    proposerId: userId,
-    proposedAt,
-    startsAt,
-    status: 'proposed',
-  };
 
   const notification = await firestore.runTransaction(async (transaction) => {
     const conversation = parseOwnConversation(await transaction.get(conversationRef), userId);
@@ -50,9 +44,18 @@ export async function proposeVisit(
     const recipientId = getOtherParticipantId(conversation, userId);
     const sender = await authorizeSender(firestore, transaction, userId, recipientId);
 
+    const visit: Visit = {
+      id: visitId,
+      proposerId: userId,
+      proposedAt,
+      startsAt,
+      status: 'proposed',
+      unseenByUserId: recipientId,
+    };
     transaction.set(receiptRef, buildPushReceipt(proposedAt));
     transaction.update(conversationRef, {
       visit,
+      unreadUserIds: listUnreadUserIds(conversation, recipientId),
       // Chats lists only the conversations that have a `lastMessageAt`.
       ...(conversation.lastMessage === null && { lastMessageAt: Timestamp.fromMillis(proposedAt) }),
     });

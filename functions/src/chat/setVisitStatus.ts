@@ -9,6 +9,7 @@ import type { ServerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
 import { sendPush } from '../notifications/sendPush';
 import { authorizeSender, parseOwnConversation } from './conversations';
+import { listUnreadUserIds } from './unreadFields';
 import { buildVisitPush } from './visitPush';
 
 export async function setVisitStatus(
@@ -38,7 +39,11 @@ export async function setVisitStatus(
     const recipientId = getOtherParticipantId(conversation, userId);
     const sender = await authorizeSender(firestore, transaction, userId, recipientId);
 
-    transaction.update(conversationRef, { 'visit.status': status });
+    transaction.update(conversationRef, {
+      'visit.status': status,
+      'visit.unseenByUserId': recipientId,
+      unreadUserIds: listUnreadUserIds(conversation, recipientId),
+    });
     return { recipientId, push: buildVisitPush(conversationId, sender.name, { ...visit, status }) };
   });
   if (notification !== null) await sendPush(context, notification.recipientId, notification.push);

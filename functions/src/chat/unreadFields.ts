@@ -2,6 +2,8 @@ import {
   getMessagesPath,
   getOtherParticipantId,
   getParticipantSuffix,
+  getUnreadMessageCount,
+  getUnseenVisit,
   type Conversation,
 } from '@barsati/domain';
 import {
@@ -10,6 +12,16 @@ import {
   type Firestore,
   type Timestamp,
 } from 'firebase-admin/firestore';
+
+/** The value of `unreadUserIds` once `visit.unseenByUserId` is set to `unseenByUserId`. */
+export function listUnreadUserIds(
+  conversation: Conversation,
+  unseenByUserId: string | null,
+): string[] {
+  return conversation.participantIds.filter(
+    (userId) => userId === unseenByUserId || getUnreadMessageCount(conversation, userId) > 0,
+  );
+}
 
 /**
  * Recounts the messages that `readerId` received after `lastReadAt`. The caller's precondition on
@@ -28,9 +40,9 @@ export async function computeUnreadFields(
     .count()
     .get();
   const unreadCount = aggregate.data().count;
+  const isUnread = unreadCount > 0 || getUnseenVisit(conversation, readerId) !== null;
   return {
     [`unreadCount${getParticipantSuffix(conversation, readerId)}`]: unreadCount,
-    unreadUserIds:
-      unreadCount > 0 ? FieldValue.arrayUnion(readerId) : FieldValue.arrayRemove(readerId),
+    unreadUserIds: isUnread ? FieldValue.arrayUnion(readerId) : FieldValue.arrayRemove(readerId),
   };
 }

@@ -8,6 +8,7 @@ import {
   collection,
   doc,
   getAggregateFromServer,
+  getCountFromServer,
   limit,
   orderBy,
   query,
@@ -42,7 +43,7 @@ export interface ConversationsApi {
   ) => Subscription<Conversation[]>;
   /** Null when the conversation is missing, or the user is not a participant. */
   watchConversation: (conversationId: string) => Subscription<Conversation | null>;
-  /** Sums the unread counts on the server, without reading the conversations. */
+  /** Sums the unread messages and unseen visits on the server, without reading the conversations. */
   fetchTotalUnreadCount: (userId: string) => Promise<number>;
   /** Takes or renews the lease that suppresses a thread's pushes. Null releases it. */
   setOpenConversation: (userId: string, conversationId: string | null) => Promise<void>;
@@ -61,6 +62,16 @@ export function createConversationsApi({ firestore }: FirebaseClients): Conversa
       getAggregateFromServer(unreadQuery, { unreadCount: sum(`unreadCount${suffix}`) }),
     );
     return snapshot.data().unreadCount;
+  }
+
+  async function countUnseenVisits(userId: string): Promise<number> {
+    const unseenQuery = query(
+      conversations,
+      FILTER_CONSTRAINTS.unread(userId),
+      where('visit.unseenByUserId', '==', userId),
+    );
+    const snapshot = await applyTimeout(getCountFromServer(unseenQuery));
+    return snapshot.data().count;
   }
 
   return {
@@ -84,11 +95,12 @@ export function createConversationsApi({ firestore }: FirebaseClients): Conversa
         );
     },
     async fetchTotalUnreadCount(userId) {
-      const [initiatorCount, posterCount] = await Promise.all([
+      const [initiatorCount, posterCount, visitCount] = await Promise.all([
         sumUnreadCounts(userId, 'A'),
         sumUnreadCounts(userId, 'B'),
+        countUnseenVisits(userId),
       ]);
-      return initiatorCount + posterCount;
+      return initiatorCount + posterCount + visitCount;
     },
     setOpenConversation: (userId, conversationId) =>
       applyTimeout(

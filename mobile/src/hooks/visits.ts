@@ -1,5 +1,6 @@
 import type { Visit, VisitResponse } from '@barsati/domain';
 import { randomUUID } from 'expo-crypto';
+import { AccessibilityInfo } from 'react-native';
 
 import { useToast } from '../components/ui';
 import { playLightHaptic } from '../services/haptics';
@@ -16,7 +17,11 @@ function useVisitSuccessHandler(): (status: Visit['status']) => void {
 
   return (status) => {
     playLightHaptic();
-    showToast({ message: describeVisitStatus(status) });
+    const message = describeVisitStatus(status);
+    // An answer's result replaces the buttons that were pressed, where a toast would cover it.
+    if (status === 'accepted' || status === 'declined')
+      AccessibilityInfo.announceForAccessibility(message);
+    else showToast({ message });
     // The reminder is a push, and a visit can precede the user's first message.
     if (status === 'proposed' || status === 'accepted') requestPushPermission();
   };
@@ -52,7 +57,7 @@ export function useVisitProposer(thread: Thread, onProposed: () => void): VisitP
 }
 
 interface VisitResponder {
-  /** Reports its outcome in a toast, since the visit's card can move or change meanwhile. */
+  /** Reports a failure in a toast, since the visit's card can move or change meanwhile. */
   respondToVisit: (visit: Visit, response: VisitResponse) => Promise<void>;
   pendingResponse: VisitResponse | undefined;
 }

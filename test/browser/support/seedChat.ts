@@ -31,6 +31,7 @@ export async function seedChat(
       proposedAt: startTime + 1.5 * MINUTE_MS,
       startsAt: getInstant(format(nextSaturday(Date.now() + DAY_MS), 'yyyy-MM-dd'), '11:00'),
       status: visit.status,
+      unseenByUserId: visit.isUnseen ? user.id : null,
     },
   });
   for (const [index, [sender, body]] of messages.entries())

@@ -120,6 +120,17 @@ describe('the block trigger', () => {
     ]);
   });
 
+  test('marks the cancellation as unseen by the blocked user', async () => {
+    const conversationId = await seedVisit();
+
+    await runTrigger(await captureBlockEvent());
+
+    expect(await readConversation(server, conversationId)).toMatchObject({
+      unreadUserIds: [seeker.id],
+      visit: { unseenByUserId: seeker.id },
+    });
+  });
+
   test('keeps a visit that was proposed after the block', async () => {
     const event = await captureBlockEvent();
     await event.data.ref.delete();

@@ -2,7 +2,7 @@ import { DAY_MS, getInstant, HOUR_MS, MAX_VISIT_LEAD_DAYS } from '@barsati/domai
 import { Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
-import { seedBlock, seedUser } from '../../../dev/factories/documents';
+import { seedBlock, seedMessage, seedUser } from '../../../dev/factories/documents';
 import { setUpTestServer } from '../../support/testServer';
 import { getConversationRef, readConversation, seedThread } from '../support/conversations';
 import { getPushes, updateSettings } from '../support/pushes';
@@ -26,6 +26,8 @@ async function proposeVisit(user, { visitId = randomUUID(), startsAt = STARTS_AT
 
 const setVisitStatus = (user, visitId, status) =>
   server.callAs(user, 'setVisitStatus', { conversationId, visitId, status });
+const markVisitSeen = (user, visitId, status) =>
+  server.callAs(user, 'markVisitSeen', { conversationId, visitId, status });
 const readVisit = async () => (await readConversation(server, conversationId)).visit;
 
 describe('proposeVisit', () => {
@@ -38,6 +40,7 @@ describe('proposeVisit', () => {
       proposedAt: CURRENT_TIME,
       startsAt: STARTS_AT,
       status: 'proposed',
+      unseenByUserId: owner.id,
     });
     expect(server.pushService.sentPushes).toMatchObject([
       {
@@ -153,15 +156,87 @@ describe('setVisitStatus', () => {
   });
 });
 
-test('both calls reject an outsider', async () => {
+describe('an unseen visit', () => {
+  async function sendMessage(sender) {
+    const { id } = await seedMessage(server, conversationId, { senderId: sender.id, body: 'Hi' });
+    await server.functions.handleMessageCreated.run({ params: { conversationId, messageId: id } });
+    return id;
+  }
+
+  async function expectUnread(unreadUserIds, unseenByUserId) {
+    expect(await readConversation(server, conversationId)).toMatchObject({
+      unreadUserIds,
+      visit: { unseenByUserId },
+    });
+  }
+
+  test('a proposal makes the conversation unread for its recipient', async () => {
+    await proposeVisit(seeker);
+
+    await expectUnread([owner.id], owner.id);
+  });
+
+  test('an answer makes the conversation unread for the proposer only', async () => {
+    await setVisitStatus(owner, await proposeVisit(seeker), 'accepted');
+
+    await expectUnread([seeker.id], seeker.id);
+  });
+
+  test("the recipient's receipt clears it, also when repeated", async () => {
+    const visitId = await proposeVisit(seeker);
+
+    await markVisitSeen(owner, visitId, 'proposed');
+    await markVisitSeen(owner, visitId, 'proposed');
+
+    await expectUnread([], null);
+  });
+
+  test("the proposer's receipt does not clear it", async () => {
+    await markVisitSeen(seeker, await proposeVisit(seeker), 'proposed');
+
+    await expectUnread([owner.id], owner.id);
+  });
+
+  test.each([
+    ['proposal', () => proposeVisit(seeker)],
+    ['status', (visitId) => setVisitStatus(seeker, visitId, 'cancelled')],
+  ])('a late receipt does not clear a newer %s', async (_name, applyChange) => {
+    const visitId = await proposeVisit(seeker);
+    await applyChange(visitId);
+
+    await markVisitSeen(owner, visitId, 'proposed');
+
+    await expectUnread([owner.id], owner.id);
+  });
+
+  test('its receipt keeps a conversation with an unread message unread', async () => {
+    await sendMessage(seeker);
+
+    await markVisitSeen(owner, await proposeVisit(seeker), 'proposed');
+
+    await expectUnread([owner.id], null);
+  });
+
+  test("a message's receipt does not clear it", async () => {
+    const lastReadMessageId = await sendMessage(seeker);
+    await proposeVisit(seeker);
+
+    await server.callAs(owner, 'markConversationRead', { conversationId, lastReadMessageId });
+
+    await expectUnread([owner.id], owner.id);
+  });
+});
+
+test('each call rejects an outsider', async () => {
   const visitId = await proposeVisit(seeker);
   const outsider = await seedUser(server);
 
   await expectRefusal(proposeVisit(outsider), 'conversation_not_found');
   await expectRefusal(setVisitStatus(outsider, visitId, 'accepted'), 'conversation_not_found');
+  await expectRefusal(markVisitSeen(outsider, visitId, 'proposed'), 'conversation_not_found');
 });
 
-test('both calls reject a blocked pair', async () => {
+test('proposeVisit and setVisitStatus reject a blocked pair', async () => {
   const visitId = await proposeVisit(seeker);
   await seedBlock(server, { blockerId: owner.id, blockedId: seeker.id });
 

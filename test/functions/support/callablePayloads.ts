@@ -31,6 +31,7 @@ export function buildCallablePayloads(account): CallablePayloads {
     setRequirementStatus: { requirementId: requirement.id, status: 'closed' },
     startConversation: { postType: 'listing', postId: otherListing.id },
     markConversationRead: { conversationId, lastReadMessageId: listingThread.lastMessage.id },
+    markVisitSeen: { conversationId, visitId: listingThread.visit.id, status: 'proposed' },
     setVisitStatus: { conversationId, visitId: listingThread.visit.id, status: 'accepted' },
     proposeVisit: { conversationId, visitId: randomUUID(), startsAt: Date.now() + DAY_MS },
     setPushToken: { token },

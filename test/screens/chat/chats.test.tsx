@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { seedConversation, seedMessage, seedUser } from '../../../dev/factories/documents';
 import { buildListing } from '../../../dev/factories/values';
+import { buildVisit } from '../../functions/support/conversations';
 import { admin } from '../../support/admin';
 import { openTab, pressButton, pressLink } from '../../support/interactions';
 import { readMessageBodies, seedMessages } from '../../support/messages';
@@ -74,6 +75,17 @@ test('the tab total counts unread chats beyond the first page, and drops when on
   await pressButton('Go back');
 
   expect(await screen.findByRole('tab', { name: 'Chats, 42 unread' })).toBeOnTheScreen();
+});
+
+test('the tab total counts unseen visits beyond the first page', async () => {
+  const user = await seedManyChats((userId) => ({
+    visit: buildVisit(userId, { status: 'accepted', unseenByUserId: userId }),
+    unreadUserIds: [userId],
+  }));
+
+  await app.launch(user);
+
+  expect(await screen.findByRole('tab', { name: 'Chats, 22 unread' })).toBeOnTheScreen();
 });
 
 test('a conversation with no message is not listed', async () => {

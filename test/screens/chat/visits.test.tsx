@@ -1,12 +1,13 @@
 import { DAY_MS, getCalendarDate, getInstant } from '@barsati/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { AccessibilityInfo } from 'react-native';
 
 import { seedBlock } from '../../../dev/factories/documents';
 import { admin } from '../../support/admin';
 import { connectAs } from '../../support/clients';
 import { dropNextResponse } from '../../support/dropNextResponse';
-import { pressButton, pressLink } from '../../support/interactions';
+import { openTab, pressButton, pressLink } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
 import {
   findMessage,
@@ -34,15 +35,14 @@ async function chooseVisitTime(startsAt: number) {
   }
 }
 
-/** Opens the seeker's thread, in which the owner has proposed a visit. */
-async function openProposedVisit() {
+/** Launches the app as the seeker, to whom the owner has proposed a visit. */
+async function launchWithProposal() {
   const { seeker, owner, conversationId } = await seedChat(app);
   const ownerBackend = await connectAs(owner);
   const proposeAsOwner = (startsAt: number) =>
     ownerBackend.callFunction('proposeVisit', { conversationId, visitId: randomUUID(), startsAt });
   await proposeAsOwner(getVisitTime(2));
   const backend = await app.launch(seeker);
-  await openThread('Meera Nair');
   const readVisit = async () => (await readConversation(conversationId)).visit;
   async function respondAsOwner(status: string) {
     const visitId = (await readVisit()).id;
@@ -50,6 +50,45 @@ async function openProposedVisit() {
   }
   return { seeker, owner, backend, proposeAsOwner, respondAsOwner, readVisit };
 }
+
+async function openProposedVisit() {
+  const proposal = await launchWithProposal();
+  await openThread('Meera Nair');
+  return proposal;
+}
+
+test("a proposal shows in the tab's badge and on its chat's row", async () => {
+  await launchWithProposal();
+
+  await openTab('Chats');
+
+  expect(await screen.findByRole('tab', { name: 'Chats, 1 unread' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/, Visit proposed, .*, 1 unread$/)).toBeOnTheScreen();
+});
+
+test("opening the thread clears the proposal's badge", async () => {
+  const { readVisit } = await launchWithProposal();
+  await screen.findByRole('tab', { name: 'Chats, 1 unread' });
+
+  await openThread('Meera Nair');
+  await waitFor(async () => expect(await readVisit()).toMatchObject({ unseenByUserId: null }));
+  await pressButton('Go back');
+
+  expect(await screen.findByRole('tab', { name: 'Chats' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['Accept', 'Visit confirmed'],
+  ['Decline', 'Visit declined'],
+])('%s announces "%s" with no toast over the card', async (buttonName, expected) => {
+  await openProposedVisit();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await pressButton(buttonName);
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith(expected));
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
 
 test('a visit can be proposed before any message', async () => {
   const { seeker, listing } = await seedParticipants(app);

@@ -65,6 +65,16 @@ test.each([
   expect(buildSeekerItem(overrides).previewStyle).toBe(expectedStyle);
 });
 
+test('an unseen answer replaces the preview of a later message, and adds 1 to the count', () => {
+  const visit = { ...PROPOSAL, status: 'accepted', unseenByUserId: 'seeker' };
+
+  expect(buildSeekerItem({ visit, lastMessageAt: 300, unreadCountA: 2 })).toMatchObject({
+    preview: 'Visit confirmed',
+    activityTime: 300,
+    unreadCount: 3,
+  });
+});
+
 test('a refused message replaces the preview', () => {
   const refusedMessage = { conversationId: 'chat', body: 'Hi', failureReason: 'unknown' };
 

@@ -2,6 +2,7 @@ import {
   getAllowedVisitResponses,
   getOtherParticipantId,
   getUnreadCount,
+  getUnseenVisit,
   type Conversation,
 } from '@barsati/domain';
 
@@ -37,7 +38,7 @@ function describeQueuedMessage({ body, createdAt, failureReason }: QueuedMessage
     : { preview: `Not sent: ${body}`, previewStyle: 'failed', activityTime: createdAt };
 }
 
-/** The later of the last message and the visit's proposal. */
+/** An unseen visit, or else the later of the last message and the visit's proposal. */
 function describeConversation(
   conversation: Conversation,
   userId: string,
@@ -45,17 +46,18 @@ function describeConversation(
 ): LastActivity {
   const { lastMessage, visit } = conversation;
   const lastMessageAt = conversation.lastMessageAt ?? conversation.createdAt;
-  // A proposal adds nothing to the unread count.
+  const isVisitUnseen = getUnseenVisit(conversation, userId) !== null;
+  // A proposal stays emphasized after it is seen, until it is answered.
   const canAcceptVisit =
     visit !== null && getAllowedVisitResponses(visit, userId, currentTime).includes('accepted');
   const previewStyle =
     canAcceptVisit || getUnreadCount(conversation, userId) > 0 ? 'emphasized' : 'regular';
 
-  if (visit !== null && visit.proposedAt >= lastMessageAt)
+  if (visit !== null && (isVisitUnseen || visit.proposedAt >= lastMessageAt))
     return {
       preview: describeVisitStatus(visit.status),
       previewStyle,
-      activityTime: visit.proposedAt,
+      activityTime: Math.max(visit.proposedAt, lastMessageAt),
     };
   const prefix = lastMessage?.senderId === userId ? 'You: ' : '';
   return { preview: prefix + (lastMessage?.body ?? ''), previewStyle, activityTime: lastMessageAt };

@@ -80,6 +80,14 @@ export const conversationsSlice = createSlice({
           conversation[`unreadCount${getParticipantSuffix(conversation, readerId)}`] = 0;
       }
     },
+    /** As `messagesRead`, for the visit. */
+    visitSeen(state, { payload }: PayloadAction<CallablePayload<'markVisitSeen'>>) {
+      for (const list of Object.values(state.lists)) {
+        const visit = list?.conversations.find(({ id }) => id === payload.conversationId)?.visit;
+        if (visit?.id === payload.visitId && visit.status === payload.status)
+          visit.unseenByUserId = null;
+      }
+    },
     participantReceived(state, { payload: participant }: PayloadAction<Participant>) {
       state.participantsById[participant.id] = participant;
     },
@@ -108,6 +116,7 @@ export const {
   messagesRead,
   participantReceived,
   totalUnreadCountReceived,
+  visitSeen,
 } = conversationsSlice.actions;
 export const {
   selectConversationList,

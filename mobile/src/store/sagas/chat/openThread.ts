@@ -1,9 +1,14 @@
-import { getLastReadTime, getUnreadCount, OPEN_THREAD_LEASE_MS } from '@barsati/domain';
+import {
+  getLastReadTime,
+  getUnreadMessageCount,
+  getUnseenVisit,
+  OPEN_THREAD_LEASE_MS,
+} from '@barsati/domain';
 import { all, delay, fork, put, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Backend } from '../../../api/backend';
 import type { RootState } from '../../rootReducer';
-import { messagesRead, readReceiptSent } from '../../slices/conversations';
+import { messagesRead, readReceiptSent, visitSeen } from '../../slices/conversations';
 import { selectIsForeground } from '../../slices/device';
 import {
   conversationReceived,
@@ -33,7 +38,7 @@ function selectUnreadMessageId(
   // Instants lack microseconds, so only the count reveals a second message in one millisecond.
   const isUnread =
     message.createdAt > (getLastReadTime(conversation, userId) ?? 0) ||
-    getUnreadCount(conversation, userId) > 0;
+    getUnreadMessageCount(conversation, userId) > 0;
   return isUnread ? message.id : null;
 }
 
@@ -64,10 +69,26 @@ function trackReadPosition(userId: string, conversationId: string): SagaGenerato
   );
 }
 
+function trackUnseenVisit(userId: string, conversationId: string): SagaGenerator<void> {
+  return runOnChange(
+    (state) => {
+      const { conversation } = selectThread(state, conversationId);
+      return conversation && getUnseenVisit(conversation, userId);
+    },
+    function* (visit) {
+      if (visit) yield* put(visitSeen({ conversationId, visitId: visit.id, status: visit.status }));
+    },
+  );
+}
+
 /** Runs apart from the thread's sagas, so that leaving the thread does not cancel a receipt. */
 function* sendReadReceipts(backend: Backend): SagaGenerator<void> {
   yield* takeEvery(messagesRead, function* ({ payload: { readerId, ...receipt } }) {
     yield* retryUntilAnswered(() => backend.callFunction('markConversationRead', receipt));
+    yield* put(readReceiptSent());
+  });
+  yield* takeEvery(visitSeen, function* ({ payload: receipt }) {
+    yield* retryUntilAnswered(() => backend.callFunction('markVisitSeen', receipt));
     yield* put(readReceiptSent());
   });
 }
@@ -101,7 +122,11 @@ export function* watchOpenThread(userId: string, backend: Backend): SagaGenerato
       if (conversationId !== null) yield* watchThread(backend, conversationId);
     }),
     runOnChange(selectVisibleConversationId, function* (conversationId) {
-      if (conversationId !== null) yield* trackReadPosition(userId, conversationId);
+      if (conversationId === null) return;
+      yield* all([
+        trackReadPosition(userId, conversationId),
+        trackUnseenVisit(userId, conversationId),
+      ]);
     }),
     maintainLease(userId, backend),
   ]);
