@@ -136,6 +136,18 @@ test("replaces Chat with the owner's controls on the viewer's own listing", asyn
   expect(screen.queryByRole('button', { name: 'Chat' })).not.toBeOnTheScreen();
 });
 
+test("disables the owner's Edit offline, and says why", async () => {
+  const owner = await seedUser(admin);
+  await app.seedListing({ title: TITLE, ownerId: owner.id });
+  await app.launch(owner);
+  await pressCard();
+
+  app.setOffline(true);
+
+  expect(await screen.findByRole('button', { name: 'Edit' })).toBeDisabled();
+  expect(screen.getByText(/Connect to make changes/)).toBeOnTheScreen();
+});
+
 test("shares a message that links to the listing's page", async () => {
   const { listing } = await openListing();
 

@@ -8,15 +8,18 @@ import { RentText } from '../../../components/listings/RentText';
 import { ChatButton } from '../../../components/people/ChatButton';
 import { PostStatusTag } from '../../../components/PostStatusTag';
 import { Button, Text } from '../../../components/ui';
+import { useIsOffline } from '../../../hooks/device';
 
 export function OwnerActions({ listing }: { listing: Listing }): ReactElement {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   return (
     <View className="flex-row flex-wrap gap-3">
       <Button
         label="Edit"
         icon="create-outline"
         variant="secondary"
+        isDisabled={isOffline}
         onPress={() => navigation.navigate('EditListing', { listingId: listing.id })}
         className="grow"
       />

@@ -31,7 +31,10 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
       listing={listing}
       footer={listing.status !== 'hidden' && <Actions listing={listing} />}
     >
-      <StaleContentBanner query={detail} offlineMessage="These details may have changed" />
+      <StaleContentBanner
+        query={detail}
+        offlineMessage={isOwn ? 'Connect to make changes' : 'These details may have changed'}
+      />
       <ListingSections listing={listing} isOwn={isOwn} />
     </ListingLayout>
   );
