@@ -35,6 +35,8 @@ test('sign-in and Profile Setup', async ({ page, phone }) => {
 
   await phone.press('Where are you looking or renting out?');
   await phone.saveScreenshot('profile-city');
+  await phone.enterText('Search cities', 'சென்னை');
+  await phone.saveScreenshot('profile-city-non-latin');
 });
 
 test('sign-in on a bad connection', async ({ page, phone }) => {
@@ -74,6 +76,9 @@ test('Me and Edit Profile', async ({ page, phone }) => {
   await phone.waitForText('0 of 5');
   await phone.saveScreenshot('me');
 
+  await phone.getText('My Listings').hover();
+  await page.mouse.wheel(0, 60);
+  await phone.saveScreenshot('me-partly-scrolled');
   await phone.scrollToText('Delete account');
   await phone.saveScreenshot('me-scrolled');
 

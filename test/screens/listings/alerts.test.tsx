@@ -20,7 +20,7 @@ async function openSavedWithAlert(overrides = {}) {
 test('an alert from the empty state is listed under Saved', async () => {
   await app.launchAsNewUser();
 
-  await pressButton('Alert me when one is posted');
+  await pressButton('Alert me to new ones');
   await pressButton('Alert is on. Manage alerts');
 
   expect(await screen.findByRole('link', { name: 'Bengaluru · Within 25 km' })).toBeOnTheScreen();
@@ -30,7 +30,7 @@ test('an alert promises no push when the notification permission is denied', asy
   app.device.pushService.state.permission = 'denied';
   await app.launchAsNewUser();
 
-  await pressButton('Alert me when one is posted');
+  await pressButton('Alert me to new ones');
 
   expect(await screen.findByText('Search saved, but its notifications are off.')).toBeOnTheScreen();
 });

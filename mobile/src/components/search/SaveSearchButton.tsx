@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useGetSavedSearchesQuery, useSaveSearch } from '../../hooks/savedSearches';
 import { Button } from '../ui';
 
-const REGULAR_BUTTON = { label: 'Alert me when one is posted', variant: 'secondary' } as const;
+const REGULAR_BUTTON = { label: 'Alert me to new ones', variant: 'secondary' } as const;
 const COMPACT_BUTTON = { label: 'Alert me', variant: 'text', size: 'small' } as const;
 
 interface SaveSearchButtonProps {

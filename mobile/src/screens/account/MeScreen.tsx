@@ -18,9 +18,33 @@ import { SignOutRow } from './SignOutRow';
 
 /** Below the status bar. */
 const GRADIENT_HEIGHT = 140;
+/** The radius of `rounded-b-sheet`. */
+const CORNER_RADIUS = 28;
 
 function formatUsage(count: number | undefined, limit: number): string | undefined {
   return count === undefined ? undefined : `${count} of ${limit}`;
+}
+
+/** Covers the fixed gradient as the content scrolls. The bottom half of a ring rounds its corners. */
+function GradientMask(): ReactElement {
+  return (
+    <View
+      className="absolute inset-x-0 bottom-0 overflow-hidden"
+      style={{ top: GRADIENT_HEIGHT - CORNER_RADIUS }}
+    >
+      <View
+        className="border-background"
+        style={{
+          height: 4 * CORNER_RADIUS,
+          margin: -CORNER_RADIUS,
+          marginTop: -2 * CORNER_RADIUS,
+          borderWidth: CORNER_RADIUS,
+          borderRadius: 2 * CORNER_RADIUS,
+        }}
+      />
+      <View className="flex-1 bg-background" />
+    </View>
+  );
 }
 
 export function MeScreen(): ReactElement {
@@ -40,11 +64,7 @@ export function MeScreen(): ReactElement {
   return (
     <Screen header={backdrop} isScrollable className="gap-3">
       <LightStatusBar />
-      {/* Covers the fixed gradient as the content scrolls. */}
-      <View
-        className="absolute inset-x-0 bottom-0 bg-background"
-        style={{ top: GRADIENT_HEIGHT }}
-      />
+      <GradientMask />
       <Text
         role="heading"
         variant="display"
