@@ -2,7 +2,13 @@ import type { LocationService } from '../../../mobile/src/services/location/loca
 
 const POSITION_TIMEOUT_MS = 10_000;
 
+/**
+ * With `?locationPermission=blocked` in the URL, a denial is permanent. Its Settings action does
+ * not work, because react-native-web has no Linking.openSettings.
+ */
 export function createPreviewLocationService(): LocationService {
+  const isBlocked = new URLSearchParams(location.search).get('locationPermission') === 'blocked';
+  const denial = isBlocked ? 'permanently_denied' : 'denied';
   return {
     async isPermissionDenied() {
       const { state } = await navigator.permissions.query({ name: 'geolocation' });
@@ -12,10 +18,9 @@ export function createPreviewLocationService(): LocationService {
       new Promise((resolve) => {
         navigator.geolocation.getCurrentPosition(
           ({ coords }) => resolve({ coordinates: { lat: coords.latitude, lng: coords.longitude } }),
-          // Never `permanently_denied`, because react-native-web has no Linking.openSettings.
           ({ code }) =>
             resolve({
-              failure: code === GeolocationPositionError.PERMISSION_DENIED ? 'denied' : 'timed_out',
+              failure: code === GeolocationPositionError.PERMISSION_DENIED ? denial : 'timed_out',
             }),
           { timeout: POSITION_TIMEOUT_MS },
         );

@@ -50,7 +50,7 @@ export function useUserLocation(): UserLocation {
   function reportFailure(failure: LocationFailure): void {
     const retryAction = { label: 'Try again', onPress: centerOnUser };
     const actions: Partial<Record<LocationFailure, typeof retryAction>> = {
-      permanently_denied: { label: 'Open Settings', onPress: () => Linking.openSettings() },
+      permanently_denied: { label: 'Settings', onPress: () => Linking.openSettings() },
       services_disabled: retryAction,
       timed_out: retryAction,
     };

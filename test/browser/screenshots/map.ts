@@ -135,3 +135,15 @@ test('Map location states', async ({ page, context, phone }) => {
   await phone.waitForText("We couldn't find your location");
   await phone.saveScreenshot('map-location-timed-out');
 });
+
+test('Map with location permanently denied', async ({ page, context, phone }) => {
+  await context.grantPermissions([]);
+  await phone.signInAsNewUser({ city: CITY });
+  await phone.waitForText(/^Hi, /);
+  await page.goto('/?locationPermission=blocked');
+  await phone.openTab('Map');
+  await phone.waitForText('Zoom in for more');
+  await phone.press('Use my location');
+  await phone.waitForText('Location access is off');
+  await phone.saveScreenshot('map-location-permanently-denied');
+});

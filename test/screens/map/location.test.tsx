@@ -68,7 +68,7 @@ test('a permanent denial links to the system settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await requestLocation({ failure: 'permanently_denied' });
 
-  await pressButton('Open Settings');
+  await pressButton('Settings');
 
   expect(openSettings).toHaveBeenCalled();
   expect(screen.getByText('Set location')).toBeOnTheScreen();
