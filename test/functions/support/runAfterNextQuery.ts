@@ -1,11 +1,11 @@
 import { Query } from 'firebase-admin/firestore';
 
-/** Runs `action` after the next query has read its results and before its caller receives them. */
+/** Runs `action` after the next streamed query has read its results, before its caller receives them. */
 export function runAfterNextQuery(action) {
-  const getSpy = jest.spyOn(Query.prototype, 'get').mockImplementation(async function () {
-    getSpy.mockRestore();
-    const snapshot = await this.get();
+  const streamSpy = jest.spyOn(Query.prototype, 'stream').mockImplementation(async function* () {
+    streamSpy.mockRestore();
+    const snapshots = await this.stream().toArray();
     await action();
-    return snapshot;
+    yield* snapshots;
   });
 }
