@@ -1,9 +1,6 @@
 import { getPostPath, getProfilePath, type PostReference } from '@barsati/domain';
 import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { linkContact } from '../functions/src/auth/contactLinks';
-import { hashContact } from '../functions/src/auth/hashes';
-import type { ServerContext } from '../functions/src/core/context';
 import { getActiveProfile } from '../functions/src/core/profiles';
 import { getUserPosts, unhidePost } from '../functions/src/moderation/postVisibility';
 import { LISTINGS, REQUIREMENTS } from '../functions/src/posts/postCollections';
@@ -42,25 +39,6 @@ export function liftSuspension(firestore: Firestore, userId: string): Promise<nu
     for (const { ref } of suspendedPosts) unhidePost(transaction, ref);
     return suspendedPosts.length;
   });
-}
-
-/** Links each account that has no contact link to its contact in Auth, and returns their count. */
-export async function backfillContactLinks(
-  context: Pick<ServerContext, 'auth' | 'firestore' | 'getHmacSecret'>,
-): Promise<number> {
-  let linkCount = 0;
-  let pageToken: string | undefined;
-  do {
-    const page = await context.auth.listUsers(undefined, pageToken);
-    for (const { uid, email, phoneNumber } of page.users) {
-      const contactValue = email ?? phoneNumber;
-      if (contactValue === undefined) continue;
-      const contactHash = hashContact(context, contactValue);
-      if (await linkContact(context.firestore, uid, contactHash)) linkCount += 1;
-    }
-    pageToken = page.pageToken;
-  } while (pageToken !== undefined);
-  return linkCount;
 }
 
 /** Refuses the post of a suspended or deleted account. */

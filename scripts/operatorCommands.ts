@@ -4,12 +4,8 @@ import { parseArgs } from 'node:util';
 
 import { findAuthUser } from '../functions/src/auth/authUsers';
 import type { ServerContext } from '../functions/src/core/context';
-import {
-  backfillContactLinks,
-  liftSuspension,
-  restorePost,
-  setModeratorRole,
-} from './operatorActions';
+import { backfillContactLinks, snapRequirementLocalities } from './migrations';
+import { liftSuspension, restorePost, setModeratorRole } from './operatorActions';
 
 type AdminClients = Pick<ServerContext, 'auth' | 'firestore'>;
 
@@ -21,7 +17,7 @@ Commands:
   lift-suspension <user>      Also restores the posts that the suspension hid
   restore-listing <id>        Sets a hidden listing to filled, for its owner to reopen
   restore-requirement <id>    Sets a hidden requirement to closed, for its owner to reopen
-  link-contacts <file>        Writes the missing contact links; <file> holds HMAC_SECRET
+  migrate <file>              Updates the data of an earlier release; <file> holds HMAC_SECRET
 
 <user> is a uid, an email address or a phone number.
 The script uses Application Default Credentials (GOOGLE_APPLICATION_CREDENTIALS).`;
@@ -60,11 +56,12 @@ async function runCommand(clients: AdminClients, command: string, target: string
       await restorePost(firestore, { postType, postId: parseDocumentId(target) });
       return `Restored ${postType} ${target}; its owner can reopen it`;
     }
-    case 'link-contacts': {
+    case 'migrate': {
       const hmacSecret = await readFile(target, 'utf8');
       if (hmacSecret === '') throw new Error(`Expected HMAC_SECRET in ${target}, which is empty`);
       const linkCount = await backfillContactLinks({ ...clients, getHmacSecret: () => hmacSecret });
-      return `Linked ${linkCount} account(s)`;
+      const snapCount = await snapRequirementLocalities(firestore);
+      return `Linked ${linkCount} account(s) and snapped ${snapCount} requirement(s)`;
     }
     default:
       throw new Error(`Unknown command "${command}"\n\n${USAGE}`);

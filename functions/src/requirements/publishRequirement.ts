@@ -1,4 +1,4 @@
-import { computeAreaIndex, getRequirementPath, type CallableInput } from '@barsati/domain';
+import { getRequirementPath, type CallableInput } from '@barsati/domain';
 
 import type { ServerContext } from '../core/context';
 import { consumeDailyQuota } from '../core/dailyLimits';
@@ -6,6 +6,7 @@ import { authorizeActivation, recordActivation } from '../posts/activation';
 import { REQUIREMENTS } from '../posts/postCollections';
 import { buildNewPostFields } from '../posts/postFields';
 import { assertAllowedDate, findOwnedPost } from '../posts/postGuards';
+import { buildLocalityFields } from './requirementFields';
 
 export async function publishRequirement(
   context: ServerContext,
@@ -31,7 +32,7 @@ export async function publishRequirement(
     recordActivation(context, transaction, userId);
     transaction.create(requirementRef, {
       ...requirement,
-      ...computeAreaIndex(requirement.localities),
+      ...buildLocalityFields(requirement.localities),
       ...buildNewPostFields(currentTime),
       userId,
       gender: profile.gender,

@@ -1,9 +1,10 @@
-import { computeAreaIndex, getRequirementPath, type CallableInput } from '@barsati/domain';
+import { getRequirementPath, type CallableInput } from '@barsati/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { REQUIREMENTS } from '../posts/postCollections';
 import { assertAllowedDate, getEditablePost } from '../posts/postGuards';
+import { buildLocalityFields } from './requirementFields';
 
 export async function updateRequirement(
   { firestore, getCurrentTime }: ServerContext,
@@ -24,7 +25,7 @@ export async function updateRequirement(
 
     transaction.update(requirementRef, {
       ...requirement,
-      ...computeAreaIndex(requirement.localities),
+      ...buildLocalityFields(requirement.localities),
       updatedAt: Timestamp.fromMillis(currentTime),
     });
   });

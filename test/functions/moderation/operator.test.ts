@@ -10,6 +10,7 @@ import { setUpTestServer } from '../../support/testServer';
 import { signIn } from '../support/signIn';
 
 const HIDDEN_AS_FAKE = { status: 'hidden', hiddenReason: 'fake' } as const;
+const EXACT_LOCALITY = { name: 'Baner', lat: 18.5591234, lng: 73.7871234 };
 const server = setUpTestServer();
 
 const runCommand = (...args) => runOperator(['--project', 'demo-barsati', ...args], () => server);
@@ -105,20 +106,18 @@ test.each([
   await expect(runCommand(...commandLine.split(' '))).rejects.toThrow(expected);
 });
 
-describe('link-contacts', () => {
-  async function linkContacts(hmacSecret = server.getHmacSecret()) {
+describe('migrate', () => {
+  async function runMigration(hmacSecret = server.getHmacSecret()) {
     const directory = await mkdtemp(join(tmpdir(), 'operator-'));
     const secretPath = join(directory, 'hmac-secret');
     await writeFile(secretPath, hmacSecret);
-    return runCommand('link-contacts', secretPath).finally(() =>
-      rm(directory, { recursive: true }),
-    );
+    return runCommand('migrate', secretPath).finally(() => rm(directory, { recursive: true }));
   }
 
   test('links an account that has not signed in since release 1.0.0', async () => {
     const user = await seedUser(server);
 
-    await linkContacts();
+    await runMigration();
     await server.auth.deleteUser(user.id);
 
     expect(await signIn(server, user.email)).toMatchObject({ id: user.id });
@@ -129,11 +128,35 @@ describe('link-contacts', () => {
     await seedUser(server, { deletedAt: 1 });
     await seedUser(server);
 
-    expect(await linkContacts()).toBe('Linked 1 account(s)');
+    expect(await runMigration()).toMatch('Linked 1 account(s)');
+  });
+
+  test("snaps a requirement's exact position, and changes nothing else", async () => {
+    const { id } = await seedRequirement(server, { localities: [EXACT_LOCALITY] });
+    const storedFields = await readDocument(server, getRequirementPath(id));
+
+    await runMigration();
+
+    expect(await readDocument(server, getRequirementPath(id))).toEqual({
+      ...storedFields,
+      localities: [{ name: 'Baner', lat: 18.56, lng: 73.7875 }],
+      minLat: 18.56,
+      maxLat: 18.56,
+      minLng: 73.7875,
+      maxLng: 73.7875,
+    });
+  });
+
+  test('changes nothing when repeated', async () => {
+    await seedUser(server);
+    await seedRequirement(server, { localities: [EXACT_LOCALITY] });
+    await runMigration();
+
+    expect(await runMigration()).toBe('Linked 0 account(s) and snapped 0 requirement(s)');
   });
 
   test('refuses an empty file', async () => {
-    await expect(linkContacts('')).rejects.toThrow('Expected HMAC_SECRET');
+    await expect(runMigration('')).rejects.toThrow('Expected HMAC_SECRET');
   });
 });
 

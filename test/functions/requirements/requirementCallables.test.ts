@@ -19,8 +19,8 @@ import { expectRefusal } from '../support/refusals';
 
 const CURRENT_TIME = Date.now();
 const PUNE_LOCALITIES = [
-  { name: 'Baner', lat: 18.559, lng: 73.787 },
-  { name: 'Kharadi', lat: 18.551, lng: 73.935 },
+  { name: 'Baner', lat: 18.56, lng: 73.7875 },
+  { name: 'Kharadi', lat: 18.55, lng: 73.935 },
 ];
 
 const server = setUpTestServer();
@@ -168,5 +168,24 @@ describe('setRequirementStatus', () => {
     const requirement = await seedOwnRequirement({ status: 'closed' });
 
     await expectRefusal(setStatus(requirement, 'active'), 'requirement_limit_reached');
+  });
+});
+
+describe('an exact position', () => {
+  const localities = [{ name: 'Baner', lat: 18.5591234, lng: 73.7871234 }];
+  const expectedFields = { localities: [PUNE_LOCALITIES[0]], minLat: 18.56, maxLng: 73.7875 };
+
+  test('is published on the public grid', async () => {
+    const requirement = await publishRequirement({ localities });
+
+    expect(await readRequirement(requirement)).toMatchObject(expectedFields);
+  });
+
+  test('is updated on the public grid', async () => {
+    const requirement = await seedOwnRequirement();
+
+    await updateRequirement(requirement, { localities });
+
+    expect(await readRequirement(requirement)).toMatchObject(expectedFields);
   });
 });

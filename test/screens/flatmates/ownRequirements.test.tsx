@@ -1,4 +1,4 @@
-import { DAY_MS, getCalendarDate, MAX_ACTIVE_REQUIREMENTS } from '@barsati/domain';
+import { DAY_MS, getCalendarDate, MAX_ACTIVE_REQUIREMENTS, snapToGrid } from '@barsati/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -14,6 +14,7 @@ import {
   pressRadio,
 } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
+import { mockMapCamera, openMap } from '../map/mapControls';
 
 const app = setUpTestApp();
 const LIMIT_MESSAGE = /at most 3 active requirements/;
@@ -65,6 +66,27 @@ async function readRequirements(user: { id: string }) {
 }
 
 describe('Post Requirement', () => {
+  test("publishes the nearest locality, and not the user's own position", async () => {
+    const { whitefield } = app.city;
+    const coordinates = { lat: whitefield.lat + 0.008, lng: whitefield.lng };
+    app.device.locationService.requestPosition.mockResolvedValue({ coordinates });
+    mockMapCamera();
+    const user = await app.launchAsNewUser({ settings: { budgetMin: 6000, budgetMax: 9000 } });
+    await openMap();
+    await pressButton('Use my location');
+    await screen.findByText('Whitefield');
+    await openTab('Flatmates');
+    await pressButton('Post a requirement');
+    await chooseMoveInDate(10);
+
+    await pressButton('Publish');
+
+    await screen.findByText('Your requirement is live');
+    expect(await readRequirements(user)).toMatchObject([
+      { localities: [{ name: 'Whitefield', ...snapToGrid(whitefield) }] },
+    ]);
+  });
+
   test("publishes with the profile's tags and budget, opens My Requirements and asks for push", async () => {
     const user = await openForm();
     await fillRequiredFields();

@@ -8,8 +8,7 @@ const PURGE_DEADLINE_DAYS = 30;
 const RETAINED_RECORDS: InfoSection['items'][number] = {
   icon: 'shield-checkmark-outline',
   label: 'Safety records',
-  description:
-    'We keep a record of each report, without your words. If you are suspended or a report on you is open, we also keep a scrambled form of your phone number or email.',
+  description: `We keep a record of each report, without your words. A scrambled form of your phone number or email stays for up to ${PURGE_DEADLINE_DAYS} days, and longer if you are suspended or a report on you is open.`,
 };
 
 export const PRIVACY_SECTIONS: InfoSection[] = [
@@ -60,7 +59,7 @@ export const PRIVACY_SECTIONS: InfoSection[] = [
         icon: 'people-outline',
         label: 'People signed in to Barsati',
         description:
-          'Your profile, when you joined, whether you confirmed a phone or an email, and your posts. A listing shows only its rough area.',
+          'Your profile, when you joined, whether you confirmed a phone or an email, and your posts. A post shows only its rough area.',
       },
       {
         icon: 'link-outline',

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { LoadingState } from '../../../components/states/LoadingState';
 import { Button, EmptyState, Screen, ScreenHeader, useToast } from '../../../components/ui';
+import { useServices } from '../../../context/ServicesContext';
 import { useIsOffline } from '../../../hooks/device';
 import { usePushPermissionRequest } from '../../../hooks/push';
 import { useRequirementDraft } from '../../../hooks/requirementDraft';
@@ -21,9 +22,12 @@ import { RequirementFormSkeleton } from './RequirementFormSkeleton';
 /** The profile's tags and budget, and the searched locality unless it is a whole city. */
 function usePrefilledValues(): RequirementFormValues {
   const { tags, budget } = useMatchViewer();
-  const { city, ...locality } = useCurrentSearch().center;
+  const { center } = useCurrentSearch();
+  // After "Use my location", `center` is the user's own position under the nearest locality's name.
+  const nearestLocality = useServices().geocoder.findNearestLocality(center);
+  const { name, city, lat, lng } = nearestLocality?.name === center.name ? nearestLocality : center;
   return {
-    localities: locality.name === city ? [] : [locality],
+    localities: name === city ? [] : [{ name, lat, lng }],
     budgetMin: budget?.min ?? '',
     budgetMax: budget?.max ?? '',
     moveInDate: '',
