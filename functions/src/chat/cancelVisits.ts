@@ -4,6 +4,8 @@ import {
   getOtherParticipantId,
   parseDocument,
   type Block,
+  type Conversation,
+  type Report,
   type Visit,
 } from '@barsati/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
@@ -14,7 +16,7 @@ import { sendPush } from '../notifications/sendPush';
 import { listUnreadUserIds } from './unreadFields';
 import { formatVisitTime } from './visitPush';
 
-type VisitPredicate = (visit: Visit, otherUserId: string) => boolean;
+type VisitPredicate = (visit: Visit, conversation: Conversation) => boolean;
 
 async function cancelVisit(
   context: ServerContext,
@@ -26,7 +28,7 @@ async function cancelVisit(
     const conversation = parseDocument(conversationSchema, await transaction.get(conversationRef));
     const { visit } = conversation;
     const otherUserId = getOtherParticipantId(conversation, userId);
-    if (visit === null || !shouldCancel(visit, otherUserId)) return null;
+    if (visit === null || !shouldCancel(visit, conversation)) return null;
     const allowedResponses = getAllowedVisitResponses(visit, userId, context.getCurrentTime());
     if (!allowedResponses.includes('cancelled')) return null;
 
@@ -67,6 +69,18 @@ export function cancelUserVisits(context: ServerContext, userId: string): Promis
   return cancelUpcomingVisits(context, userId, () => true);
 }
 
+/** For a post that a moderator has hidden, whose visitors would otherwise still get a reminder. */
+export function cancelReportedPostVisits(
+  context: ServerContext,
+  { targetType, targetId, targetUserId }: Report,
+): Promise<void> {
+  return cancelUpcomingVisits(
+    context,
+    targetUserId,
+    (_visit, { postType, postId }) => postType === targetType && postId === targetId,
+  );
+}
+
 /** A visit proposed after `blockedAt` follows an unblock, so a late event leaves it unchanged. */
 export function cancelVisitsOnBlock(
   context: ServerContext,
@@ -76,6 +90,7 @@ export function cancelVisitsOnBlock(
   return cancelUpcomingVisits(
     context,
     blockerId,
-    (visit, otherUserId) => otherUserId === blockedId && visit.proposedAt <= blockedAt,
+    (visit, { participantIds }) =>
+      participantIds.includes(blockedId) && visit.proposedAt <= blockedAt,
   );
 }

@@ -13,6 +13,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
+import { cancelReportedPostVisits } from '../chat/cancelVisits';
 import type { ServerContext } from '../core/context';
 import { findProfile } from '../core/profiles';
 import { RefusalError } from '../core/refusal';
@@ -82,7 +83,7 @@ export async function resolveReport(
     throw new RefusalError('not_allowed', `User ${userId} is not a moderator`);
   }
 
-  const { targetUserId } = await firestore.runTransaction(async (transaction) => {
+  const resolvedReport = await firestore.runTransaction(async (transaction) => {
     const report = await getResolvableReport(firestore, transaction, userId, input);
     if (report.status !== 'open') return report;
 
@@ -101,5 +102,7 @@ export async function resolveReport(
   });
 
   // Also runs for a resolved report, so that a repeated call completes an interrupted one.
-  if (action === 'suspend_user') await cancelSuspendedUserVisits(context, targetUserId);
+  if (action === 'hide_post') await cancelReportedPostVisits(context, resolvedReport);
+  if (action === 'suspend_user')
+    await cancelSuspendedUserVisits(context, resolvedReport.targetUserId);
 }

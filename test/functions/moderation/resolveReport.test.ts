@@ -76,6 +76,18 @@ test('refuses a moderator who is the subject of the report', async () => {
 });
 
 describe('hide_post', () => {
+  test('cancels the visits to that post, and to no other', async () => {
+    const otherListing = await seedListing(server, { ownerId: poster.id });
+    const visit = buildVisit(reporter.id);
+    const conversation = await seedConversation(server, listing, reporter.id, { visit });
+    const otherConversation = await seedConversation(server, otherListing, reporter.id, { visit });
+
+    await resolveReport('hide_post');
+
+    expect((await readConversation(server, conversation.id)).visit.status).toBe('cancelled');
+    expect((await readConversation(server, otherConversation.id)).visit).toEqual(visit);
+  });
+
   test("hides a post that was marked filled first, with the report's reason", async () => {
     await server.callAs(poster, 'setListingStatus', { listingId: listing.id, status: 'filled' });
 
