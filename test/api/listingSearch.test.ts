@@ -107,7 +107,8 @@ test('paged search equals brute force: the same listings, newest first, each onc
   const property = fc.asyncProperty(searchArbitrary, async (search) => {
     const expectedListings = listings
       .filter(
-        (listing) => listing.ownerId !== BLOCKED_USER_ID && matchesListingSearch(listing, search),
+        (listing) =>
+          listing.ownerId !== BLOCKED_USER_ID && matchesListingSearch(listing, search, Date.now()),
       )
       .sort((first, second) => second.publishedAt - first.publishedAt);
 

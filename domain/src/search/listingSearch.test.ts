@@ -13,6 +13,7 @@ import {
 } from './listingSearch';
 import { computeSearchAreaIndex } from './savedSearch';
 
+const CURRENT_TIME = Date.parse('2027-01-10T12:00:00+05:30');
 const SEARCH = {
   center: { name: 'Koramangala', city: 'Bengaluru', lat: 12.935, lng: 77.625 },
   radiusKm: 5,
@@ -48,9 +49,23 @@ test.each<[Partial<ListingFilters>, Partial<Listing>, Partial<Listing>]>([
 ])('the filter %j matches %j and not %j', (overrides, matchingFields, otherFields) => {
   const filters = buildFilters(overrides);
 
-  expect(matchesListingFilters(buildListing(matchingFields), filters)).toBe(true);
-  expect(matchesListingFilters(buildListing(otherFields), filters)).toBe(false);
+  expect(matchesListingFilters(buildListing(matchingFields), filters, CURRENT_TIME)).toBe(true);
+  expect(matchesListingFilters(buildListing(otherFields), filters, CURRENT_TIME)).toBe(false);
 });
+
+test.each([
+  ['2027-01-10', true],
+  ['2027-01-11', false],
+])(
+  'a past availableBy means today: for availableFrom %s the match is %s',
+  (availableFrom, expected) => {
+    const filters = buildFilters({ availableBy: '2027-01-05' });
+
+    expect(matchesListingFilters(buildListing({ availableFrom }), filters, CURRENT_TIME)).toBe(
+      expected,
+    );
+  },
+);
 
 test.each<[Partial<Listing>, boolean]>([
   [{ lat: 12.9799 }, true],
@@ -60,7 +75,7 @@ test.each<[Partial<Listing>, boolean]>([
   [{ status: 'expired' }, false],
   [{ status: 'hidden' }, false],
 ])('matchesListingSearch at 5 km for %j is %s', (fields, expected) => {
-  expect(matchesListingSearch(buildListing(fields), SEARCH)).toBe(expected);
+  expect(matchesListingSearch(buildListing(fields), SEARCH, CURRENT_TIME)).toBe(expected);
 });
 
 test('getCandidateRentRange contains the rent of every matching listing', () => {
@@ -78,7 +93,7 @@ test('getCandidateRentRange contains the rent of every matching listing', () => 
     filtersArbitrary,
     (rent, charge, filters) => {
       const listing = buildListing({ rent, extraCharges: buildCharges(charge, 'monthly') });
-      fc.pre(matchesListingFilters(listing, filters));
+      fc.pre(matchesListingFilters(listing, filters, CURRENT_TIME));
 
       const { min, max } = getCandidateRentRange(filters);
 

@@ -9,7 +9,7 @@ import { AMENITIES, FURNISHINGS, OCCUPANCIES, PROPERTY_TYPES } from '../listings
 import { computeListingCost } from '../listings/cost';
 import type { Listing } from '../listings/listing';
 import { createOptionalRupeeSchema } from '../text/rupees';
-import { calendarDateSchema } from '../time/calendarDate';
+import { calendarDateSchema, getCalendarDate } from '../time/calendarDate';
 
 /** An empty list or a null does not restrict the results. */
 export const listingFiltersSchema = z
@@ -75,7 +75,21 @@ function matchesGender(
   return preferredGender === 'any' && !isGenderExclusive;
 }
 
-export function matchesListingFilters(listing: Listing, filters: ListingFilters): boolean {
+/** A stored search outlives its `availableBy`, which from then on means today. */
+function matchesAvailability(
+  { availableFrom }: Listing,
+  { availableBy }: ListingFilters,
+  currentTime: number,
+): boolean {
+  if (availableBy === null || availableFrom <= availableBy) return true;
+  return availableFrom <= getCalendarDate(currentTime);
+}
+
+export function matchesListingFilters(
+  listing: Listing,
+  filters: ListingFilters,
+  currentTime: number,
+): boolean {
   return (
     matchesSelection(listing.propertyType, filters.propertyTypes) &&
     matchesSelection(listing.occupancy, filters.occupancies) &&
@@ -83,7 +97,7 @@ export function matchesListingFilters(listing: Listing, filters: ListingFilters)
     filters.amenities.every((amenity) => listing.amenities.includes(amenity)) &&
     matchesBudget(listing, filters) &&
     matchesGender(listing, filters) &&
-    (filters.availableBy === null || listing.availableFrom <= filters.availableBy)
+    matchesAvailability(listing, filters, currentTime)
   );
 }
 
@@ -91,11 +105,12 @@ export function matchesListingFilters(listing: Listing, filters: ListingFilters)
 export function matchesListingSearch(
   listing: Listing,
   { center, radiusKm, filters }: ListingSearch,
+  currentTime: number,
 ): boolean {
   return (
     listing.status === 'active' &&
     computeDistanceKm(center, listing) <= radiusKm &&
-    matchesListingFilters(listing, filters)
+    matchesListingFilters(listing, filters, currentTime)
   );
 }
 

@@ -56,7 +56,7 @@ function selectDueSearches(
     (search) =>
       search.userId !== listing.ownerId &&
       currentTime - (search.lastNotifiedAt ?? 0) >= SEARCH_ALERT_INTERVAL_MS &&
-      matchesListingSearch(listing, search),
+      matchesListingSearch(listing, search, currentTime),
   );
 }
 

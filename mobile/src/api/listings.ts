@@ -72,7 +72,8 @@ export function buildPageRequest(
     bounds: computeCircleBounds(search.center, search.radiusKm),
     filters: search.filters,
     isMatch: (listing) =>
-      matchesListingSearch(listing, search) && !excludedUserIds.includes(listing.ownerId),
+      matchesListingSearch(listing, search, Date.now()) &&
+      !excludedUserIds.includes(listing.ownerId),
     pageSize: PAGE_SIZE,
     cursor: null,
   };

@@ -22,7 +22,10 @@ export function matchesMapCriteria(
   listing: Listing,
   { filters, excludedUserIds }: MapCriteria,
 ): boolean {
-  return matchesListingFilters(listing, filters) && !excludedUserIds.includes(listing.ownerId);
+  return (
+    matchesListingFilters(listing, filters, Date.now()) &&
+    !excludedUserIds.includes(listing.ownerId)
+  );
 }
 
 /** Fetches the newest MAX_MAP_LISTINGS matches in `search.bounds`. */
