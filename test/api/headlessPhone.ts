@@ -35,6 +35,7 @@ export async function startHeadlessPhone(
     photoService: createFakePhotoService(),
     pushService: createFakePhonePushService(),
   };
+  let backend;
   let store;
   let rootTask;
 
@@ -51,7 +52,7 @@ export async function startHeadlessPhone(
   }
 
   function launch() {
-    const backend = connectWithSession(server, user, wrapSend);
+    backend = connectWithSession(server, user, wrapSend);
     ({ store, rootTask } = startStore({ ...device, backend }));
     return waitForState((state) => selectUserId(state) === user.id);
   }
@@ -65,6 +66,7 @@ export async function startHeadlessPhone(
   return {
     kill,
     waitForState,
+    getBackend: () => backend,
     getState: () => store.getState(),
     dispatch: (action) => store.dispatch(action),
     waitForQueueLength: (maxLength: number) =>
@@ -73,6 +75,7 @@ export async function startHeadlessPhone(
       const message = { id: randomUUID(), senderId: user.id, body, createdAt: Date.now() };
       store.dispatch(messageQueued({ ...message, conversationId }));
     },
+    setForeground: device.deviceStatus.setIsForeground,
     setOffline(isOffline: boolean) {
       setNetworkDown(isOffline);
       device.deviceStatus.setIsOffline(isOffline);

@@ -5,7 +5,7 @@ import { useSearchListingsInfiniteQuery } from '../store/endpoints/listings';
 import { selectExcludedUserIds } from '../store/slices/blocks';
 import { selectCachedResults } from '../store/slices/search';
 import type { QueryError } from '../text/failureMessages';
-import { getPaging, type Paging } from './paging';
+import { FIRST_PAGE_ONLY, getPaging, type Paging } from './paging';
 import { useAppSelector } from './store';
 
 export interface ListingResults {
@@ -40,6 +40,6 @@ export function useListingResults(search: ListingSearch): ListingResults {
     fetchedAt: query.fulfilledTimeStamp ?? cachedResults?.fetchedAt,
     error: query.isError ? query.error : undefined,
     paging: getPaging(query),
-    refetch: () => query.refetch(),
+    refetch: () => query.refetch(FIRST_PAGE_ONLY),
   };
 }

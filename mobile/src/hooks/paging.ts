@@ -10,6 +10,9 @@ interface InfiniteQueryResult {
   fetchNextPage: () => unknown;
 }
 
+/** Options for a refetch that the user requests. A background refetch keeps the list's length. */
+export const FIRST_PAGE_ONLY = { refetchCachedPages: false };
+
 export interface Paging {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;

@@ -15,7 +15,7 @@ import {
 import { selectExcludedUserIds } from '../store/slices/blocks';
 import type { QueryError } from '../text/failureMessages';
 import { useBlockedUserIds } from './blocks';
-import { getPaging, type Paging } from './paging';
+import { FIRST_PAGE_ONLY, getPaging, type Paging } from './paging';
 import { useOwnProfile, useSettings } from './session';
 import { useAppSelector } from './store';
 
@@ -56,7 +56,7 @@ export function useRequirementResults(search: RequirementSearch): RequirementRes
     requirements: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
     paging: getPaging(query),
     error: query.isError ? query.error : undefined,
-    refetch: () => query.refetch(),
+    refetch: () => query.refetch(FIRST_PAGE_ONLY),
   };
 }
 

@@ -52,9 +52,8 @@ export function createCallableQueryFn<Name extends CallableName>(
   return createQueryFn(({ backend }, payload) => backend.callFunction(name, payload));
 }
 
-/** The options of an infinite query over cursor pages. A refresh fetches the first page alone. */
+/** The options of an infinite query over cursor pages. */
 export const CURSOR_PAGING = {
   initialPageParam: null,
   getNextPageParam: <Cursor>(lastPage: Page<unknown, Cursor>): Cursor | null => lastPage.nextCursor,
-  refetchCachedPages: false,
 };

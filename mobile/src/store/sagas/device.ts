@@ -1,4 +1,4 @@
-import { all, put, select, take, type SagaGenerator } from 'typed-redux-saga';
+import { all, delay, put, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Services } from '../../services/services';
 import { baseApi } from '../endpoints/baseApi';
@@ -26,6 +26,8 @@ function* reconnectOnReturn({ backend }: Services): SagaGenerator<void> {
     yield* waitForCanConnect(false);
     yield* waitForCanConnect(true);
     yield* runAndLogError('Reconnecting to Firestore', backend.reconnect);
+    // The SDK rejects the reads in flight from a timer, and RTK Query refetches no pending query.
+    yield* delay(0);
     yield* put(connectionRenewed());
     yield* put(baseApi.internalActions.onOnline());
   }
