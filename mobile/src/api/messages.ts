@@ -11,7 +11,6 @@ import {
   doc,
   documentId,
   limit,
-  onSnapshot,
   orderBy,
   query,
   serverTimestamp,
@@ -25,7 +24,7 @@ import {
 import type { FirebaseClients } from './clients';
 import { RequestError, toFailure } from './failure';
 import { fetchDenialReason } from './messageDenial';
-import { fetchDocument, fetchSnapshots, type Subscription } from './reads';
+import { fetchDocument, fetchSnapshots, watchQuery, type Subscription } from './reads';
 import { applyTimeout } from './timeout';
 
 export const MESSAGE_PAGE_SIZE = 30;
@@ -78,15 +77,8 @@ export function createMessagesApi({ firestore }: FirebaseClients): MessagesApi {
   }
 
   return {
-    watchLatestMessages: (conversationId) => (onValue, onError) =>
-      onSnapshot(
-        buildPageQuery(conversationId),
-        { includeMetadataChanges: true },
-        (snapshot) => {
-          if (!snapshot.metadata.fromCache) onValue(toMessagePage(snapshot.docs));
-        },
-        onError,
-      ),
+    watchLatestMessages: (conversationId) =>
+      watchQuery(buildPageQuery(conversationId), toMessagePage),
     async fetchOlderMessages(conversationId, { seconds, nanoseconds, id }) {
       const afterCursor = startAfter(new Timestamp(seconds, nanoseconds), id);
       return toMessagePage(

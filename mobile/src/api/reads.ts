@@ -60,6 +60,20 @@ export async function fetchDocuments<Document>(
   return (await fetchSnapshots(query)).map((snapshot) => parseDocument(schema, snapshot));
 }
 
+/** The SDK calls a listener from a timer, where an uncaught parse error would crash the app. */
+function forwardErrors<Snapshot>(
+  onError: (error: unknown) => void,
+  handleSnapshot: (snapshot: Snapshot) => void,
+): (snapshot: Snapshot) => void {
+  return (snapshot) => {
+    try {
+      handleSnapshot(snapshot);
+    } catch (error) {
+      onError(error);
+    }
+  };
+}
+
 /** With `isOptimistic`, a local write shows at once, and the SDK reverts it if the server refuses. */
 export function watchDocument<Document>(
   reference: DocumentReference,
@@ -70,27 +84,36 @@ export function watchDocument<Document>(
     onSnapshot(
       reference,
       { includeMetadataChanges: true },
-      (snapshot) => {
+      forwardErrors(onError, (snapshot) => {
         const { fromCache, hasPendingWrites } = snapshot.metadata;
         if (fromCache || (hasPendingWrites && !isOptimistic)) return;
         onValue(parseOptionalDocument(schema, snapshot));
-      },
+      }),
       onError,
     );
 }
 
 /** A local write shows at once, with null for each server timestamp. */
-export function watchDocuments<Document>(
+export function watchQuery<Value>(
   query: Query,
-  schema: z.ZodType<Document>,
-): Subscription<Document[]> {
+  parseSnapshots: (snapshots: QueryDocumentSnapshot[]) => Value,
+): Subscription<Value> {
   return (onValue, onError) =>
     onSnapshot(
       query,
       { includeMetadataChanges: true },
-      ({ docs, metadata }) => {
-        if (!metadata.fromCache) onValue(docs.map((snapshot) => parseDocument(schema, snapshot)));
-      },
+      forwardErrors(onError, ({ docs, metadata }) => {
+        if (!metadata.fromCache) onValue(parseSnapshots(docs));
+      }),
       onError,
     );
+}
+
+export function watchDocuments<Document>(
+  query: Query,
+  schema: z.ZodType<Document>,
+): Subscription<Document[]> {
+  return watchQuery(query, (snapshots) =>
+    snapshots.map((snapshot) => parseDocument(schema, snapshot)),
+  );
 }
