@@ -29,7 +29,7 @@ export function useListingSubmission(
   listingId: string,
 ): ListingSubmission {
   const dispatch = useAppDispatch();
-  const submission = useAppSelector((state) => selectSubmission(state, listingId));
+  const submission = useAppSelector((state) => selectSubmission(state, mode, listingId));
   const clearSubmission = useCallback(() => {
     dispatch(submissionCleared(listingId));
   }, [dispatch, listingId]);

@@ -5,7 +5,7 @@ import { seedUser } from '../../../dev/factories/documents';
 import { admin } from '../../support/admin';
 import { enterText, openMeRow, pressButton, pressRadio } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
-import { addPhotos, advanceToStep, publishDraft } from '../../support/wizard';
+import { addPhotos, advanceToStep, fillWizard, publishDraft } from '../../support/wizard';
 
 const PAST_DATE = '2020-01-15';
 
@@ -107,6 +107,19 @@ test('Edit saves a listing whose date has passed, and leaves the draft alone', a
   expect(await screen.findByText('Freshly painted room')).toBeOnTheScreen();
   await pressButton('Continue draft');
   expect(await screen.findByRole('radio', { name: 'PG' })).toBeChecked();
+});
+
+test('Edit saves a listing that was just published', async () => {
+  await app.launchAsNewUser();
+  await fillWizard(app);
+  await publishDraft();
+
+  await pressButton('Edit');
+  await advanceToLastStep();
+  await enterText('Title', 'Freshly painted room');
+  await pressButton('Save changes');
+
+  expect(await screen.findByText('Freshly painted room')).toBeOnTheScreen();
 });
 
 test('closing Edit asks only when something has changed', async () => {

@@ -40,6 +40,18 @@ test('keeps 10 photos when the picker returns more', async () => {
   expect(screen.queryByRole('button', { name: 'Gallery' })).not.toBeOnTheScreen();
 });
 
+test('closing the wizard asks while a photo is still being compressed', async () => {
+  await app.launchAsNewUser();
+  await fillWizard(app);
+  jest.spyOn(app.device.photoService, 'importPhoto').mockReturnValue(new Promise(() => {}));
+  await pressButton('Gallery');
+  await screen.findByRole('button', { name: 'Publish', disabled: true });
+
+  await pressButton('Close');
+
+  expect(await screen.findByText(/^Some photos are still being added/)).toBeOnTheScreen();
+});
+
 test.each([
   { source: 'camera', deniedLabel: 'Camera', otherLabel: 'Gallery' },
   { source: 'gallery', deniedLabel: 'Gallery', otherLabel: 'Camera' },

@@ -26,6 +26,7 @@ export interface SubmissionRequest {
 }
 
 interface Submission {
+  mode: SubmissionRequest['mode'];
   status: 'pending' | 'succeeded' | 'failed';
   failure?: Failure;
 }
@@ -74,7 +75,7 @@ export const draftSlice = createSlice({
       state.saveStatus = saveStatus;
     },
     submissionRequested(state, { payload }: PayloadAction<SubmissionRequest>) {
-      state.submissionsByListingId[payload.listingId] = { status: 'pending' };
+      state.submissionsByListingId[payload.listingId] = { mode: payload.mode, status: 'pending' };
     },
     submissionFinished(state, { payload }: PayloadAction<Submission & { listingId: string }>) {
       const { listingId, ...submission } = payload;
@@ -92,7 +93,10 @@ export const draftSlice = createSlice({
     selectDraft: (state) => state.draft,
     selectHasDraft: (state) => state.draft !== null,
     selectDraftSaveStatus: (state) => (state.draft === null ? null : state.saveStatus),
-    selectSubmission: (state, listingId: string) => state.submissionsByListingId[listingId],
+    selectSubmission(state, mode: Submission['mode'], listingId: string) {
+      const submission = state.submissionsByListingId[listingId];
+      return submission?.mode === mode ? submission : undefined;
+    },
     selectUploads: (state) => state.uploadsByPhotoKey,
   },
 });

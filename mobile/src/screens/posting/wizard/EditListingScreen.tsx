@@ -6,12 +6,13 @@ import { DiscardChangesSheet } from '../../../components/DiscardChangesSheet';
 import { HiddenPostNotice } from '../../../components/safety/HiddenPostNotice';
 import { LoadingState } from '../../../components/states/LoadingState';
 import { OfflineBanner } from '../../../components/states/OfflineBanner';
-import { EmptyState, Screen, ScreenHeader, Skeleton, Text } from '../../../components/ui';
+import { Button, EmptyState, Screen, ScreenHeader, Skeleton, Text } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/device';
 import { useGetEditableListingQuery, useListingSubmission } from '../../../hooks/listingSubmission';
 import type { ScreenProps } from '../../../navigation/routes';
 import { FAILURE_MESSAGES } from '../../../text/failureMessages';
 import { ListingWizard } from './ListingWizard';
+import { useListingPhotoPicker } from './useListingPhotoPicker';
 import { useListingWizard } from './useListingWizard';
 import { useSubmissionSuccess } from './useSubmissionSuccess';
 
@@ -28,7 +29,9 @@ function EditWizard({ listing, location }: EditWizardProps): ReactElement {
     step: 'basics',
     storedDate: listing.availableFrom,
   });
+  const picker = useListingPhotoPicker(listing.id, wizard.form);
   const submission = useListingSubmission('update', listing.id);
+  const hasChanges = wizard.form.formState.isDirty || picker.importingCount > 0;
 
   useSubmissionSuccess(submission, 'Changes saved', () => navigation.goBack());
   // Discarding the changes also cancels a save that is still uploading photos.
@@ -38,6 +41,7 @@ function EditWizard({ listing, location }: EditWizardProps): ReactElement {
     <>
       <ListingWizard
         listingId={listing.id}
+        picker={picker}
         wizard={wizard}
         submission={submission}
         headerStatus={
@@ -49,12 +53,12 @@ function EditWizard({ listing, location }: EditWizardProps): ReactElement {
         isSubmitDisabled={isOffline}
         submitNotice={<OfflineBanner message="Connect to save your changes." />}
       />
-      <DiscardChangesSheet hasChanges={wizard.form.formState.isDirty && !submission.isSuccess} />
+      <DiscardChangesSheet hasChanges={hasChanges && !submission.isSuccess} />
     </>
   );
 }
 
-export function EditListingScreen({ route }: ScreenProps<'EditListing'>): ReactElement {
+export function EditListingScreen({ navigation, route }: ScreenProps<'EditListing'>): ReactElement {
   const query = useGetEditableListingQuery(route.params.listingId);
   const { data } = query;
   if (data && data.listing.status !== 'hidden') return <EditWizard {...data} />;
@@ -75,7 +79,11 @@ export function EditListingScreen({ route }: ScreenProps<'EditListing'>): ReactE
           <Skeleton className="h-10 w-2/3 rounded-full" />
         </LoadingState>
       )}
-      {data === null && <EmptyState illustration="posts" title={FAILURE_MESSAGES.post_not_found} />}
+      {data === null && (
+        <EmptyState illustration="posts" title={FAILURE_MESSAGES.post_not_found}>
+          <Button label="My Listings" onPress={() => navigation.popTo('MyListings')} />
+        </EmptyState>
+      )}
       {data && <HiddenPostNotice reason={data.listing.hiddenReason} />}
     </Screen>
   );

@@ -3,12 +3,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Screen, Text, useAndroidBackButton } from '../../../components/ui';
+import type { PhotoPicker } from '../../../hooks/photos';
 import { PinPicker } from './PinPicker';
 import { BasicsStep } from './steps/BasicsStep';
 import { LocationStep } from './steps/LocationStep';
 import { PhotosStep } from './steps/PhotosStep';
 import { TermsStep } from './steps/TermsStep';
-import { useListingPhotoPicker } from './useListingPhotoPicker';
 import { USER_CHANGE } from './useListingWizard';
 import { WizardFooter, type WizardFooterProps } from './WizardFooter';
 import { WizardHeader } from './WizardHeader';
@@ -16,6 +16,7 @@ import { STEP_DEFINITIONS } from './wizardSteps';
 
 interface ListingWizardProps extends WizardFooterProps {
   listingId: string;
+  picker: PhotoPicker;
   headerStatus: ReactNode;
   /** Banners, shown under the step's title. */
   children?: ReactNode;
@@ -23,13 +24,13 @@ interface ListingWizardProps extends WizardFooterProps {
 
 export function ListingWizard({
   listingId,
+  picker,
   headerStatus,
   children,
   ...footerProps
 }: ListingWizardProps): ReactElement {
   const { wizard, submission, isSubmitDisabled } = footerProps;
   const { form, step, stepIndex } = wizard;
-  const picker = useListingPhotoPicker(listingId, form);
   const [pinPickerStart, setPinPickerStart] = useState<Locality | null>(null);
   useAndroidBackButton(
     stepIndex > 0 && pinPickerStart === null && !submission.isPending,

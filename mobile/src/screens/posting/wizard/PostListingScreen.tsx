@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { DiscardChangesSheet } from '../../../components/DiscardChangesSheet';
 import { OfflineBanner } from '../../../components/states/OfflineBanner';
 import { Banner } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/device';
@@ -12,6 +13,7 @@ import { DiscardDraftSheet } from './DiscardDraftSheet';
 import { DraftSaveFailureBanner, DraftSaveLabel } from './DraftSaveStatus';
 import { ListingWizard } from './ListingWizard';
 import { useDraftAutosave } from './useDraftAutosave';
+import { useListingPhotoPicker } from './useListingPhotoPicker';
 import { useListingWizard } from './useListingWizard';
 import { usePendingPublishNotice } from './usePendingPublishNotice';
 import { useSubmissionSuccess } from './useSubmissionSuccess';
@@ -25,6 +27,7 @@ function DraftWizard({ onOpenMyListings, onDiscarded }: DraftWizardProps): React
   const { initialDraft, isResumed } = useInitialDraft();
   const { listingId } = initialDraft;
   const wizard = useListingWizard(initialDraft);
+  const picker = useListingPhotoPicker(listingId, wizard.form);
   const submission = useListingSubmission('publish', listingId);
   const isAtLimit = useIsAtListingLimit(listingId);
   const isOffline = useIsOffline();
@@ -47,31 +50,38 @@ function DraftWizard({ onOpenMyListings, onDiscarded }: DraftWizardProps): React
   );
 
   return (
-    <ListingWizard
-      listingId={listingId}
-      wizard={wizard}
-      submission={submission}
-      headerStatus={<DraftSaveLabel />}
-      submitLabel="Publish"
-      isSubmitDisabled={isOffline || isAtLimit}
-      submitNotice={limitBanner || <OfflineBanner message="Connect to publish your draft." />}
-    >
-      <DraftSaveFailureBanner />
-      {!wizard.isLastStep && limitBanner}
-      {isResumed && wizard.step === initialDraft.step && (
-        <Banner
-          tone="neutral"
-          icon="document-text-outline"
-          message="Continuing your draft"
-          action={{ label: 'Start over', onPress: () => setIsConfirmingDiscard(true) }}
+    <>
+      <ListingWizard
+        listingId={listingId}
+        picker={picker}
+        wizard={wizard}
+        submission={submission}
+        headerStatus={<DraftSaveLabel />}
+        submitLabel="Publish"
+        isSubmitDisabled={isOffline || isAtLimit}
+        submitNotice={limitBanner || <OfflineBanner message="Connect to publish your draft." />}
+      >
+        <DraftSaveFailureBanner />
+        {!wizard.isLastStep && limitBanner}
+        {isResumed && wizard.step === initialDraft.step && (
+          <Banner
+            tone="neutral"
+            icon="document-text-outline"
+            message="Continuing your draft"
+            action={{ label: 'Start over', onPress: () => setIsConfirmingDiscard(true) }}
+          />
+        )}
+        <DiscardDraftSheet
+          isOpen={isConfirmingDiscard}
+          onClose={() => setIsConfirmingDiscard(false)}
+          onDiscarded={onDiscarded}
         />
-      )}
-      <DiscardDraftSheet
-        isOpen={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        onDiscarded={onDiscarded}
+      </ListingWizard>
+      <DiscardChangesSheet
+        hasChanges={picker.importingCount > 0}
+        message="Some photos are still being added. The rest of your draft is saved."
       />
-    </ListingWizard>
+    </>
   );
 }
 

@@ -62,14 +62,14 @@ function* runSubmission(services: Services, request: SubmissionRequest): SagaGen
   } catch (error) {
     const failure = toFailure(error);
     if (failure.reason === 'unknown') console.error(`Submission of ${listingId} failed`, error);
-    yield* put(submissionFinished({ listingId, status: 'failed', failure }));
+    yield* put(submissionFinished({ mode, listingId, status: 'failed', failure }));
     return;
   }
 
   const draft = yield* select(selectDraft);
   if (mode === 'publish' && draft !== null) yield* put(draftRemoved(draft));
   else yield* removeLocalPhotos(services, listing.photos);
-  yield* put(submissionFinished({ listingId, status: 'succeeded' }));
+  yield* put(submissionFinished({ mode, listingId, status: 'succeeded' }));
 }
 
 /** Uploads the photos and then saves the listing, unless `submissionCleared` cancels it. */
