@@ -88,4 +88,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CallExpression[callee.name='waitFor'] CallExpression[callee.name='expect'] > CallExpression[callee.property.name=/AllBy/]",
+          message:
+            'Compare `.length`: each failed poll would format the fibers of these elements, which blocks the app for seconds.',
+        },
+      ],
+    },
+  },
 ]);

@@ -102,7 +102,7 @@ test('each listing at one point has a preview card', async () => {
   await pressPin('3 places');
 
   expect(await screen.findByText('3 places here')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.getAllByRole('link', { name: /^Room \d/ })).toHaveLength(3));
+  await waitFor(() => expect(screen.getAllByRole('link', { name: /^Room \d/ }).length).toBe(3));
 });
 
 test('the filters apply, and the empty state clears them', async () => {
