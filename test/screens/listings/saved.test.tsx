@@ -44,7 +44,7 @@ test('saving one listing renders at most one card', async () => {
   await app.seedListing({ publishedAt: Date.now() - DAY_MS });
   const newestListing = await app.seedListing();
   const user = await app.launchAsNewUser();
-  await waitFor(() => expect(screen.getAllByLabelText('Save listing')).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByLabelText('Save listing').length).toBe(2));
   describeListing.mockClear();
   useIsListingSaved.mockClear();
 
@@ -75,6 +75,21 @@ test('a save shows before the reply, and is rolled back with a message when it f
 
   expect(await screen.findByText(/^Not saved\. We couldn't reach/)).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Save listing' })).toBeOnTheScreen();
+});
+
+test('a save that timed out but reached the server shows as saved', async () => {
+  await app.seedListing();
+  const { savedListings } = await app.launch(await seedUser(admin));
+  const { setListingSaved } = savedListings;
+  jest.spyOn(savedListings, 'setListingSaved').mockImplementation(async (...parameters) => {
+    await setListingSaved(...parameters);
+    throw new RequestError({ reason: 'network' }, 'Timeout');
+  });
+
+  await pressButton('Save listing');
+  await screen.findByText(/^Not saved/);
+
+  expect(await screen.findByRole('button', { name: 'Remove from Saved' })).toBeOnTheScreen();
 });
 
 test('a start with no network shows the stored saves, and refuses a change', async () => {
@@ -146,7 +161,7 @@ test.each([
     app.setForeground(true);
 
     await waitFor(() =>
-      expect(screen.queryAllByText('No longer available')).toHaveLength(expectedCount),
+      expect(screen.queryAllByText('No longer available').length).toBe(expectedCount),
     );
   },
 );
@@ -159,5 +174,5 @@ test('opening Saved shows a save that another phone made after the start', async
 
   await pressButton('Saved');
 
-  await waitFor(() => expect(screen.queryAllByText('No longer available')).toHaveLength(2));
+  await waitFor(() => expect(screen.queryAllByText('No longer available').length).toBe(2));
 });

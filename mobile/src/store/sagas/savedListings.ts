@@ -24,6 +24,8 @@ const isRefreshTrigger = isAnyOf(
   savedListingIdsRequested,
   connectionRenewed,
   savedListingEndpoints.setListingSaved.matchFulfilled,
+  // The SDK still commits a write that has timed out.
+  savedListingEndpoints.setListingSaved.matchRejected,
 );
 
 export const savedListingsFeature: AccountFeature = {
