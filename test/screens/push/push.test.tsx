@@ -43,6 +43,17 @@ describe('registration', () => {
     await waitForRegistration(user);
   });
 
+  test('a change of another setting does not request the token again', async () => {
+    const user = await launchWithPermission();
+    await app.waitForStoredText(user, 'settings', getPushState().token.value);
+    const registerSpy = jest.spyOn(app.device.pushService, 'register');
+
+    await admin.firestore.doc(getSettingsPath(user.id)).update({ notifyMessages: false });
+
+    await app.waitForStoredText(user, 'settings', '"notifyMessages":false');
+    expect(registerSpy).not.toHaveBeenCalled();
+  });
+
   test('prompts after the first message, and not before', async () => {
     const { seeker } = await seedChat(app);
     await app.launch(seeker);

@@ -1,5 +1,5 @@
 import { pushTokenSchema, SECOND_MS } from '@barsati/domain';
-import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { createAction, isAnyOf, type Action } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
 import {
   actionChannel,
@@ -44,16 +44,21 @@ export const pushPromptRequested = createAction('push/promptRequested');
 const pushPromptAnswered = createAction('push/promptAnswered');
 const pushTokenChanged = createAction('push/tokenChanged');
 
-const isSyncTrigger = isAnyOf(
+const isRegistrationEvent = isAnyOf(
   sessionStarted,
   sessionEnded,
   profileReceived,
-  settingsReceived,
   connectionRenewed,
   pushTokenChanged,
   pushPromptAnswered,
   pushEndpoints.requestPushPermission.matchFulfilled,
 );
+
+/** Settings also arrive with each renewal of the open-thread lease, which needs no registration. */
+function isSyncTrigger(action: Action): boolean {
+  if (settingsReceived.match(action)) return action.payload.pushToken === null;
+  return isRegistrationEvent(action);
+}
 
 /** A stored registration of any account other than `userId` is a pending removal. */
 function* removeStaleRegistration(
