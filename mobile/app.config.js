@@ -20,6 +20,7 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    // Replaces the template's NSAllowsArbitraryLoads. A debug build still reaches Metro.
     infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
   },
   android: {

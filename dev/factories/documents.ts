@@ -66,6 +66,7 @@ export async function seedUpload(
     ownerId,
     usedBy: [],
     unusedSince: Timestamp.now(),
+    status: 'stored',
   });
   return photoKey;
 }
@@ -89,6 +90,7 @@ export async function seedListing(
       ownerId,
       usedBy: FieldValue.arrayUnion(getListingPath(id)),
       unusedSince: null,
+      status: 'stored',
     };
     batch.set(getUploadRef(firestore, photoKey), upload, { merge: true });
   }

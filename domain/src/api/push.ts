@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { conversationIdSchema, documentIdSchema } from '../ids';
 
+/** The app creates this channel, and each FCM message names it. `mobile/app.config.js` repeats it. */
+export const ANDROID_CHANNEL_ID = 'default';
+
 /** An FCM token on Android, and an APNs token on iOS. */
 export const pushTokenSchema = z.object({
   platform: z.enum(['android', 'ios']),

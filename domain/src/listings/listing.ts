@@ -49,17 +49,6 @@ export function splitListingInput({ address, lat, lng, ...fields }: ListingInput
   };
 }
 
-const OWNER_TRANSITIONS: Record<ListingStatus, ListingStatus[]> = {
-  active: ['filled'],
-  filled: ['active'],
-  expired: ['active', 'filled'],
-  hidden: [],
-};
-
-export function canOwnerChangeListingStatus(from: ListingStatus, to: ListingStatus): boolean {
-  return OWNER_TRANSITIONS[from].includes(to);
-}
-
 export function needsConfirmation(
   { status, confirmedAt }: Pick<Listing, 'status' | 'confirmedAt'>,
   currentTime: number,

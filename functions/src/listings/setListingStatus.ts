@@ -1,8 +1,7 @@
-import { canOwnerChangeListingStatus, getListingPath, type CallableInput } from '@barsati/domain';
+import { getListingPath, type CallableInput } from '@barsati/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
-import { RefusalError } from '../core/refusal';
 import { authorizeActivation, recordActivation } from '../posts/activation';
 import { LISTINGS } from '../posts/postCollections';
 import { buildStatusFields } from '../posts/postFields';
@@ -19,12 +18,6 @@ export async function setListingStatus(
   await context.firestore.runTransaction(async (transaction) => {
     const listing = await getEditablePost(transaction, LISTINGS, listingRef, userId);
     if (listing.status === status) return;
-    if (!canOwnerChangeListingStatus(listing.status, status)) {
-      throw new RefusalError(
-        'not_allowed',
-        `status cannot change from ${listing.status} to ${status}`,
-      );
-    }
     const isReopening = status === 'active';
     if (isReopening) {
       await authorizeActivation(context, transaction, LISTINGS, userId);

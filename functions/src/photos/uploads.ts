@@ -14,7 +14,7 @@ const uploadSchema = z.object({
   /** Null while `usedBy` has an entry. */
   unusedSince: optionalInstantSchema,
   /** Only `stored` guarantees that the image exists. */
-  status: z.enum(['uploading', 'stored', 'removing']).default('stored'),
+  status: z.enum(['uploading', 'stored', 'removing']),
   removalStartedAt: optionalInstantSchema,
 });
 export type Upload = z.infer<typeof uploadSchema>;

@@ -1,10 +1,7 @@
-import type { PushData } from '@barsati/domain';
+import { ANDROID_CHANNEL_ID, type PushData } from '@barsati/domain';
 import { FirebaseMessagingError, type Message, type Messaging } from 'firebase-admin/messaging';
 
 import type { PushService } from '../services';
-
-/** The channel that the app creates before it asks for the notification permission. */
-const ANDROID_CHANNEL_ID = 'default';
 
 /** expo-notifications hands `data` to the app unchanged, provided that it has no `body` key. */
 function buildFcmMessage(token: string, title: string, body: string, data: PushData): Message {

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -17,7 +16,6 @@ interface ConfirmationSheetProps {
   onClose: () => void;
   isBusy?: boolean;
   isConfirmDisabled?: boolean;
-  error?: string;
   children?: ReactNode;
 }
 
@@ -29,7 +27,6 @@ export function ConfirmationSheet({
   onConfirm,
   isBusy,
   isConfirmDisabled,
-  error,
   children,
   ...sheetProps
 }: ConfirmationSheetProps): ReactElement {
@@ -54,7 +51,6 @@ export function ConfirmationSheet({
     <Sheet {...sheetProps} footer={footer}>
       <Text color="muted">{message}</Text>
       {children}
-      {error ? <Banner tone="danger" icon="alert-circle" message={error} /> : null}
     </Sheet>
   );
 }

@@ -9,7 +9,6 @@ const VARIANTS = {
   outline: { variantClass: 'border border-border bg-surface', iconColor: 'foreground' },
   floating: { variantClass: 'bg-surface', iconColor: 'foreground' },
   primary: { variantClass: 'bg-primary', iconColor: 'on-primary' },
-  secondary: { variantClass: 'bg-primary-soft', iconColor: 'primary' },
   scrim: { variantClass: 'bg-scrim', iconColor: 'on-photo' },
   plain: { variantClass: 'bg-transparent', iconColor: 'muted' },
 } as const;
@@ -25,10 +24,9 @@ interface IconButtonProps {
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZE_CLASSES;
   shape?: keyof typeof SHAPE_CLASSES;
-  /** Replaces the variant's icon colour, as for a saved heart. */
+  /** Replaces the variant's icon colour. */
   color?: ColorToken;
   badge?: number;
-  isSelected?: boolean;
   isDisabled?: boolean;
   className?: string;
 }
@@ -42,7 +40,6 @@ export function IconButton({
   shape = 'round',
   color,
   badge = 0,
-  isSelected,
   isDisabled,
   className = '',
 }: IconButtonProps): ReactElement {
@@ -54,7 +51,6 @@ export function IconButton({
     <PressableArea
       role="button"
       label={label}
-      aria-selected={isSelected}
       isDisabled={isDisabled}
       onPress={onPress}
       className={`items-center justify-center ${SIZE_CLASSES[size]} ${SHAPE_CLASSES[shape]} ${variantClass} ${shadowClass} ${className}`}

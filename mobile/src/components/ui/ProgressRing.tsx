@@ -14,15 +14,10 @@ const FILL_DURATION_MS = 450;
 interface ProgressRingProps {
   /** 0 to 100. */
   percent: number;
-  label?: string;
   size?: number;
 }
 
-export function ProgressRing({
-  percent,
-  label = `${percent}% match`,
-  size = 56,
-}: ProgressRingProps): ReactElement {
+export function ProgressRing({ percent, size = 56 }: ProgressRingProps): ReactElement {
   const colors = useThemeColors();
   const radius = (size - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
@@ -46,7 +41,7 @@ export function ProgressRing({
     <View
       accessible
       role="img"
-      aria-label={label}
+      aria-label={`${percent}% match`}
       className="items-center justify-center"
       style={{ width: size, height: size }}
     >

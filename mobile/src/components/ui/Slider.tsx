@@ -14,17 +14,10 @@ interface SliderProps {
   value: number;
   minimumValue: number;
   maximumValue: number;
-  step?: number;
   onChange: (value: number) => void;
 }
 
-export function Slider({
-  label,
-  valueLabel,
-  step = 1,
-  onChange,
-  ...rangeProps
-}: SliderProps): ReactElement {
+export function Slider({ label, valueLabel, onChange, ...rangeProps }: SliderProps): ReactElement {
   const colors = useThemeColors();
   return (
     <Field
@@ -39,7 +32,7 @@ export function Slider({
         role="slider"
         accessibilityLabel={label}
         aria-valuetext={valueLabel}
-        step={step}
+        step={1}
         tapToSeek
         onValueChange={onChange}
         minimumTrackTintColor={colors.primary}

@@ -91,6 +91,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           value={isRupeeAmount && !isFocused ? formatTypedAmount(value) : displayedText}
           multiline={multiline}
+          autoComplete="off"
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
           onChangeText={handleChangeText}

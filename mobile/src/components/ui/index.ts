@@ -20,6 +20,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export type { IllustrationName } from './Illustration';
+export { InputBorder } from './InputBorder';
 export { Logo } from './Logo';
 export { MenuRow } from './MenuRow';
 export { MultiChoiceChips } from './MultiChoiceChips';

@@ -2,7 +2,7 @@ import { CODE_LENGTH, extractCodeDigits } from '@barsati/domain';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { Text } from '../../components/ui';
+import { InputBorder, Text } from '../../components/ui';
 
 interface CodeInputProps {
   code: string;
@@ -12,19 +12,12 @@ interface CodeInputProps {
 
 /** One invisible input over a row of boxes, so that paste and autofill fill every digit. */
 export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactElement {
-  function getBorderClass(index: number): string {
-    if (hasError) return 'border-2 border-danger';
-    return index === code.length ? 'border-2 border-primary' : 'border border-outline';
-  }
-
   return (
     <View>
       <View aria-hidden className="flex-row gap-2">
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
-          <View
-            key={index}
-            className={`min-h-[60px] flex-1 items-center justify-center rounded-input ${getBorderClass(index)}`}
-          >
+          <View key={index} className="min-h-[60px] flex-1 items-center justify-center">
+            <InputBorder hasError={hasError} isFocused={index === code.length} />
             <Text variant="title">{code.charAt(index)}</Text>
           </View>
         ))}

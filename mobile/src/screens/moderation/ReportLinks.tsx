@@ -5,18 +5,15 @@ import { View } from 'react-native';
 
 import { UserAvatar } from '../../components/people/UserAvatar';
 import { Button, PressableArea, Text } from '../../components/ui';
+import { useOpenPost } from '../../hooks/postNavigation';
 import { usePublicProfile } from '../../hooks/profiles';
 
 /** Opens the reported user and post in their current state. */
 export function ReportLinks({ report }: { report: Report }): ReactElement {
   const { targetType, targetId, targetUserId } = report;
   const navigation = useNavigation();
+  const openPost = useOpenPost();
   const { profile, displayName } = usePublicProfile(targetUserId);
-
-  function openPost(): void {
-    if (targetType === 'listing') navigation.navigate('ListingDetail', { listingId: targetId });
-    else navigation.navigate('RequirementDetail', { requirementId: targetId });
-  }
 
   return (
     <View className="-my-1 flex-row items-center">
@@ -37,7 +34,7 @@ export function ReportLinks({ report }: { report: Report }): ReactElement {
           variant="text"
           size="small"
           className="-mr-3"
-          onPress={openPost}
+          onPress={() => openPost({ postType: targetType, postId: targetId })}
         />
       )}
     </View>

@@ -1,10 +1,13 @@
-import { pushDataSchema, pushTokenSchema, type PushData, type PushToken } from '@barsati/domain';
+import {
+  ANDROID_CHANNEL_ID,
+  pushDataSchema,
+  pushTokenSchema,
+  type PushData,
+  type PushToken,
+} from '@barsati/domain';
 import * as Notifications from 'expo-notifications';
 
 import type { PushPermission, PushService } from './pushService';
-
-/** The channel that the server names in each FCM message. */
-const ANDROID_CHANNEL_ID = 'default';
 
 /** Android 13 shows no permission prompt until a channel exists. On iOS this has no effect. */
 async function createChannel(): Promise<void> {

@@ -1,10 +1,10 @@
 import type { PostReference, PostSummary } from '@barsati/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { StoredPhoto } from '../../../components/StoredPhoto';
 import { Icon, IconTile, PressableArea, Tag, Text } from '../../../components/ui';
+import { useOpenPost } from '../../../hooks/postNavigation';
 import { POST_SUMMARY_STATUS_LABELS } from '../../../text/chatText';
 import { joinDetails } from '../../../text/formats';
 
@@ -16,23 +16,17 @@ interface PostSummaryCardProps {
 }
 
 export function PostSummaryCard({ post, summary }: PostSummaryCardProps): ReactElement {
-  const navigation = useNavigation();
+  const openPost = useOpenPost();
   const isRemoved = summary.status === 'removed';
   const statusLabel = isRemoved ? null : POST_SUMMARY_STATUS_LABELS[summary.status];
   const subtitle = isRemoved ? 'No longer available' : summary.subtitle;
-
-  function openPost(): void {
-    if (post.postType === 'listing')
-      navigation.navigate('ListingDetail', { listingId: post.postId });
-    else navigation.navigate('RequirementDetail', { requirementId: post.postId });
-  }
 
   return (
     <PressableArea
       role="link"
       label={joinDetails([summary.title, subtitle, statusLabel])}
       isDisabled={isRemoved}
-      onPress={openPost}
+      onPress={() => openPost(post)}
       className="flex-row items-center gap-2.5 rounded-photo bg-background p-2 pr-3"
     >
       {summary.photoKey === null ? (

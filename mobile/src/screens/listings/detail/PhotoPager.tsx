@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Carousel,
   type CarouselPanGesture,
@@ -41,10 +40,6 @@ export function PhotoPager({
   renderPhoto,
   ref,
 }: PhotoPagerProps): ReactElement {
-  const navigation = useNavigation();
-  // From iOS 26 the back swipe starts anywhere by default, which would take a swipe on a photo.
-  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
-
   return (
     <Carousel
       ref={ref}
