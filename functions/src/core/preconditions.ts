@@ -1,4 +1,9 @@
-import { GrpcStatus, type DocumentData, type DocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  type DocumentData,
+  type DocumentSnapshot,
+  type WriteResult,
+} from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 const conflictErrorSchema = z.object({
@@ -26,16 +31,21 @@ export async function retryOnConflict<Result>(operation: () => Promise<Result>):
   }
 }
 
-/** Resolves to false, and writes nothing, when the document changed or was deleted after `snapshot`. */
-export async function updateIfUnchanged(
-  snapshot: DocumentSnapshot,
-  fields: DocumentData,
-): Promise<boolean> {
+/** Resolves to false when the precondition of `write` fails. */
+export async function catchConflict(write: Promise<WriteResult>): Promise<boolean> {
   try {
-    await snapshot.ref.update(fields, { lastUpdateTime: snapshot.updateTime });
+    await write;
     return true;
   } catch (error) {
     if (conflictErrorSchema.safeParse(error).success) return false;
     throw error;
   }
+}
+
+/** Resolves to false, and writes nothing, when the document changed or was deleted after `snapshot`. */
+export function updateIfUnchanged(
+  snapshot: DocumentSnapshot,
+  fields: DocumentData,
+): Promise<boolean> {
+  return catchConflict(snapshot.ref.update(fields, { lastUpdateTime: snapshot.updateTime }));
 }

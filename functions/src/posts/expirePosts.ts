@@ -1,7 +1,7 @@
 import { Timestamp, type Query } from 'firebase-admin/firestore';
 
 import { readPages } from '../core/pagination';
-import { updateIfUnchanged } from '../core/preconditions';
+import { catchConflict } from '../core/preconditions';
 
 /** Sets `status` on each result of `query`. A post that changes meanwhile is left to the next run. */
 export async function expirePosts(
@@ -11,6 +11,11 @@ export async function expirePosts(
 ): Promise<void> {
   const fields = { status, updatedAt: Timestamp.fromMillis(currentTime) };
   for await (const page of readPages(query)) {
-    await Promise.all(page.map((snapshot) => updateIfUnchanged(snapshot, fields)));
+    // Waiting for each page already limits the writes in flight.
+    const writer = query.firestore.bulkWriter({ throttling: false });
+    const writes = page.map(({ ref, updateTime }) =>
+      catchConflict(writer.update(ref, fields, { lastUpdateTime: updateTime })),
+    );
+    await Promise.all([...writes, writer.close()]);
   }
 }
