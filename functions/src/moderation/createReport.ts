@@ -1,11 +1,12 @@
-import type { CallableInput } from '@barsati/domain';
+import { parseDocument, reportSchema, type CallableInput } from '@barsati/domain';
 
 import type { ServerContext } from '../core/context';
 import { consumeDailyQuota } from '../core/dailyLimits';
+import { mergeReport } from './mergeReport';
 import { collectEvidence } from './reportEvidence';
 import { openReport, queryTargetReports } from './reports';
 
-/** While the reporter has an open report on the target, a repeat succeeds and opens no other. */
+/** While the reporter has an open report on the target, a repeat is merged into it. */
 export async function createReport(
   context: ServerContext,
   userId: string,
@@ -28,12 +29,9 @@ export async function createReport(
         targetUserId,
         evidence,
       });
-    } else if (input.conversationId !== null && existingReport.get('conversationId') === null) {
-      // The report sheet of a thread tells the reporter that its messages are included.
-      transaction.update(existingReport.ref, {
-        conversationId: input.conversationId,
-        'evidence.messages': evidence.messages,
-      });
+    } else {
+      const report = parseDocument(reportSchema, existingReport);
+      transaction.update(existingReport.ref, mergeReport(report, input, evidence.messages));
     }
   });
 }

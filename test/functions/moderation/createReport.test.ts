@@ -124,6 +124,29 @@ describe('createReport from a thread', () => {
     expect(report).toMatchObject({ id, conversationId, evidence: { messages: [message] } });
   });
 
+  test('merges the messages, reason and note of a second report into the open one', async () => {
+    const firstMessage = await seedMessage(server, conversationId, {
+      senderId: poster.id,
+      createdAt: 1000,
+    });
+    await submitReport(server, reporter, poster, { conversationId, reason: 'spam', note: 'Ads' });
+    const secondMessage = await seedMessage(server, conversationId, { senderId: poster.id });
+
+    await submitReport(server, reporter, poster, {
+      conversationId,
+      reason: 'offensive',
+      note: 'Threats',
+    });
+
+    expect(await readReports(server)).toMatchObject([
+      {
+        reason: 'offensive',
+        note: 'Threats\n\nEarlier report (spam). Ads',
+        evidence: { messages: [firstMessage, secondMessage] },
+      },
+    ]);
+  });
+
   test("uses the thread's summary when the post is deleted", async () => {
     await server.callAs(poster, 'deleteListing', { listingId: listing.id });
 

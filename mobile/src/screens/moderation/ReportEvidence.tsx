@@ -10,7 +10,7 @@ const PREVIEW_MESSAGE_COUNT = 3;
 const PREVIEW_LINE_COUNT = 3;
 const MAX_UNCOLLAPSED_TEXT_LENGTH = 200;
 
-/** The copy that the server made when the report was opened. */
+/** The copy that the server made when the report was opened or repeated. */
 export function ReportEvidence({ report }: { report: Report }): ReactElement {
   const { title, text, matchedPhrases, messages } = report.evidence;
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [report.id]);
