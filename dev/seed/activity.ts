@@ -82,6 +82,7 @@ export async function writeActivity(admin: AdminClients, listings: Listing[]): P
       proposedAt: currentTime - 55 * MINUTE_MS,
       startsAt,
       status: 'accepted',
+      statusChangedAt: currentTime - 50 * MINUTE_MS,
       unseenByUserId: null,
     },
   });

@@ -8,6 +8,7 @@ const FUNCTIONS_BY_SECRET = {
   APNS_PRIVATE_KEY: [
     'cancelVisitsOnBlock',
     'deleteAccount',
+    'deleteListing',
     'handleMessageCreated',
     'processDeletions',
     'proposeVisit',

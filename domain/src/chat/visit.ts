@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_VISIT_LEAD_DAYS } from '../limits';
 import { DAY_MS } from '../time/durations';
-import { instantSchema } from '../time/instant';
+import { instantSchema, optionalInstantSchema } from '../time/instant';
 
 export const visitResponseSchema = z.enum(['accepted', 'declined', 'cancelled']);
 export type VisitResponse = z.infer<typeof visitResponseSchema>;
@@ -14,10 +14,16 @@ export const visitSchema = z.object({
   proposedAt: instantSchema,
   startsAt: instantSchema,
   status: z.enum(['proposed', ...visitResponseSchema.options]),
+  /** The time of the last answer or cancellation. Null before one, and in data of release 1.0.0. */
+  statusChangedAt: optionalInstantSchema,
   /** The participant who has not yet seen the other's proposal, answer or cancellation. */
   unseenByUserId: z.string().nullable().default(null),
 });
 export type Visit = z.infer<typeof visitSchema>;
+
+export function getVisitChangeTime({ statusChangedAt, proposedAt }: Visit): number {
+  return statusChangedAt ?? proposedAt;
+}
 
 export function isAllowedVisitTime(startsAt: number, currentTime: number): boolean {
   return startsAt > currentTime && startsAt <= currentTime + MAX_VISIT_LEAD_DAYS * DAY_MS;

@@ -1,6 +1,7 @@
 import {
   getConversationPath,
   getOtherParticipantId,
+  getPostPath,
   isAllowedVisitTime,
   MAX_VISIT_LEAD_DAYS,
   type CallableInput,
@@ -14,6 +15,7 @@ import { buildPushReceipt, getPushReceiptRef } from '../notifications/pushReceip
 import { sendPush } from '../notifications/sendPush';
 import { authorizeSender, parseOwnConversation } from './conversations';
 import { listUnreadUserIds } from './unreadFields';
+import { parseVisiblePost } from './visiblePost';
 import { buildVisitPush } from './visitPush';
 
 /** Replaces the conversation's visit, whatever its status. */
@@ -43,6 +45,11 @@ export async function proposeVisit(
     }
     const recipientId = getOtherParticipantId(conversation, userId);
     const sender = await authorizeSender(firestore, transaction, userId, recipientId);
+    // The post itself is read, because a trigger updates `conversation.post` only later.
+    const post = await transaction.get(firestore.doc(getPostPath(conversation)));
+    if (parseVisiblePost(conversation.postType, post) === null) {
+      throw new RefusalError('post_not_found', `${post.ref.path} is hidden or deleted`);
+    }
 
     const visit: Visit = {
       id: visitId,
@@ -50,6 +57,7 @@ export async function proposeVisit(
       proposedAt,
       startsAt,
       status: 'proposed',
+      statusChangedAt: null,
       unseenByUserId: recipientId,
     };
     transaction.set(receiptRef, buildPushReceipt(proposedAt));

@@ -1,4 +1,9 @@
-import { conversationSchema, parseDocument, VISIT_REMINDER_LEAD_MS } from '@barsati/domain';
+import {
+  conversationSchema,
+  parseDocument,
+  VISIT_REMINDER_LEAD_MS,
+  type PostSummary,
+} from '@barsati/domain';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
@@ -9,6 +14,14 @@ import { formatVisitTime } from './visitPush';
 
 /** A new proposal replaces the whole `visit` field, which clears this flag. */
 const REMINDER_FLAG_FIELD = 'visit.isReminderSent';
+
+const POST_STATUS_NOTICES: Record<PostSummary['status'], string> = {
+  active: '',
+  expired: '',
+  filled: 'This listing is marked as filled. ',
+  closed: 'This requirement is closed. ',
+  removed: 'This post is no longer available. ',
+};
 
 async function remindParticipants(
   context: ServerContext,
@@ -21,7 +34,7 @@ async function remindParticipants(
 
   const push: Push = {
     title: 'Your visit is coming up',
-    body: `${formatVisitTime(visit)} · ${post.title}`,
+    body: `${POST_STATUS_NOTICES[post.status]}${formatVisitTime(visit)} · ${post.title}`,
     data: { type: 'visit', conversationId: snapshot.id },
   };
   await Promise.all(participantIds.map((userId) => sendPush(context, userId, push)));

@@ -41,6 +41,7 @@ export async function setVisitStatus(
 
     transaction.update(conversationRef, {
       'visit.status': status,
+      'visit.statusChangedAt': context.getCurrentTime(),
       'visit.unseenByUserId': recipientId,
       unreadUserIds: listUnreadUserIds(conversation, recipientId),
     });

@@ -1,5 +1,6 @@
 import { getListingLocationPath, getListingPath, type CallableInput } from '@barsati/domain';
 
+import { cancelDeletedListingVisits } from '../chat/cancelVisits';
 import type { ServerContext } from '../core/context';
 import { preparePhotoClaims, writePhotoClaims } from '../photos/photoClaims';
 import { removePhotoIfUnused } from '../photos/removePhotos';
@@ -34,6 +35,8 @@ export async function deleteListing(
     return listing.photos;
   });
 
+  // Also runs for a missing listing, so that a repeated call completes an interrupted one.
+  await cancelDeletedListingVisits(context, userId, listingId);
   // After an interruption here, removeUnusedUploads collects the released photos.
   await Promise.all(releasedKeys.map((photoKey) => removePhotoIfUnused(context, photoKey)));
 }

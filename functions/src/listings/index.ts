@@ -16,7 +16,12 @@ export function createListingFunctions(context: ServerContext): FunctionExports 
     updateListing: defineCallable(context, 'updateListing', updateListing),
     setListingStatus: defineCallable(context, 'setListingStatus', setListingStatus),
     confirmListing: defineCallable(context, 'confirmListing', confirmListing),
-    deleteListing: defineCallable(context, 'deleteListing', deleteListing),
+    deleteListing: defineCallable(
+      context,
+      'deleteListing',
+      deleteListing,
+      context.secretNames.push,
+    ),
     getListingPage: defineHttpFunction(context, ['GET', 'HEAD'], getListingPage),
     requestListingConfirmations: defineScheduledJob(
       context,

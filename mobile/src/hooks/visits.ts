@@ -12,16 +12,12 @@ import type { Thread } from './thread';
 
 /** Returns a function to call once the server has saved a visit with `status`. */
 function useVisitSuccessHandler(): (status: Visit['status']) => void {
-  const showToast = useToast();
   const requestPushPermission = usePushPermissionRequest();
 
   return (status) => {
     playLightHaptic();
-    const message = describeVisitStatus(status);
-    // An answer's result replaces the buttons that were pressed, where a toast would cover it.
-    if (status === 'accepted' || status === 'declined')
-      AccessibilityInfo.announceForAccessibility(message);
-    else showToast({ message });
+    // The visit's card shows the result at the end of the thread, where a toast would cover it.
+    AccessibilityInfo.announceForAccessibility(describeVisitStatus(status));
     // The reminder is a push, and a visit can precede the user's first message.
     if (status === 'proposed' || status === 'accepted') requestPushPermission();
   };

@@ -22,12 +22,6 @@ async function openChats(phone: Phone, visit = null) {
   await phone.openTab('Chats');
 }
 
-async function waitForToastToExpire({ page }: Phone, message: string) {
-  const toast = page.getByRole('alert').filter({ hasText: message });
-  await toast.waitFor();
-  await toast.waitFor({ state: 'hidden' });
-}
-
 test('proposing a visit', async ({ page, phone }) => {
   await openChats(phone);
   await phone.press(/^Rohan Verma/);
@@ -52,7 +46,8 @@ test('proposing a visit', async ({ page, phone }) => {
 
   await page.unroute('**/proposeVisit');
   await phone.press('Propose visit');
-  await waitForToastToExpire(phone, 'Visit proposed');
+  await page.getByText('Proposed', { exact: true }).waitFor();
+  await page.getByText("Once it's confirmed").waitFor({ state: 'hidden' });
   await phone.saveScreenshot('visit-sent');
 });
 
@@ -73,6 +68,7 @@ test('accepting and cancelling a visit', async ({ page, phone }) => {
   await phone.press('Cancel visit');
   await phone.saveScreenshot('visit-cancel-confirmation');
   await phone.press('Yes, cancel it');
-  await waitForToastToExpire(phone, 'Visit cancelled');
+  await page.getByText('Cancelled', { exact: true }).waitFor();
+  await page.getByText('Cancel this visit?').waitFor({ state: 'hidden' });
   await phone.saveScreenshot('visit-cancelled');
 });

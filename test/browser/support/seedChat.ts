@@ -3,10 +3,18 @@ import { format } from 'date-fns/format';
 import { nextSaturday } from 'date-fns/nextSaturday';
 import { randomUUID } from 'node:crypto';
 
-import { seedConversation, seedMessage, seedUser } from '../../../dev/factories/documents';
+import {
+  seedConversation,
+  seedListing,
+  seedMessage,
+  seedUser,
+} from '../../../dev/factories/documents';
 import { seedPhotos } from '../../../dev/factories/photos';
-import { buildListing, buildRequirement } from '../../../dev/factories/values';
+import { buildRequirement } from '../../../dev/factories/values';
 import { admin } from '../../support/admin';
+
+/** Keeps these listings out of every scenario's search results. */
+const UNSEARCHED_COORDINATES = { lat: 23.25, lng: 69.67 };
 
 /** Each message is [sender, body], one minute after the one before it. Returns the other user. */
 export async function seedChat(
@@ -15,7 +23,8 @@ export async function seedChat(
 ) {
   const owner = await seedUser(admin, { name, ...profile });
   const post = photo
-    ? buildListing({
+    ? await seedListing(admin, {
+        ...UNSEARCHED_COORDINATES,
         ownerId: owner.id,
         photos: await seedPhotos(admin, owner.id, [photo]),
         ...listing,
@@ -31,6 +40,7 @@ export async function seedChat(
       proposedAt: startTime + 1.5 * MINUTE_MS,
       startsAt: getInstant(format(nextSaturday(Date.now() + DAY_MS), 'yyyy-MM-dd'), '11:00'),
       status: visit.status,
+      statusChangedAt: null,
       unseenByUserId: visit.isUnseen ? user.id : null,
     },
   });

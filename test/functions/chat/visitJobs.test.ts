@@ -1,7 +1,7 @@
 import { DAY_MS, getBlockPath, VISIT_REMINDER_LEAD_MS } from '@barsati/domain';
 import { randomUUID } from 'node:crypto';
 
-import { seedBlock, seedConversation } from '../../../dev/factories/documents';
+import { seedBlock, seedConversation, seedListing } from '../../../dev/factories/documents';
 import { buildListing } from '../../../dev/factories/values';
 import { cancelUserVisits } from '../../../functions/src/chat/cancelVisits';
 import { sendVisitReminders } from '../../../functions/src/chat/sendVisitReminders';
@@ -21,9 +21,8 @@ beforeEach(async () => {
 });
 
 /** Returns the id of a new conversation between `owner` and the proposer. */
-async function seedVisit(overrides = {}) {
+async function seedVisit(overrides = {}, listing = buildListing({ ownerId: owner.id })) {
   const visit = buildVisit(seeker.id, { startsAt: STARTS_AT, status: 'accepted', ...overrides });
-  const listing = buildListing({ ownerId: owner.id });
   return (await seedConversation(server, listing, visit.proposerId, { visit })).id;
 }
 
@@ -43,6 +42,14 @@ describe('sendVisitReminders', () => {
     };
     expect(getPushes(server, seeker)).toMatchObject([expectedPush]);
     expect(getPushes(server, owner)).toMatchObject([expectedPush]);
+  });
+
+  test('says that the listing is filled', async () => {
+    await seedVisit({}, buildListing({ ownerId: owner.id, status: 'filled' }));
+
+    await sendVisitReminders(server, REMINDER_TIME);
+
+    expect(getPushes(server, seeker)[0].body).toMatch(/^This listing is marked as filled\. /);
   });
 
   test('overlapping runs remind once', async () => {
@@ -72,7 +79,8 @@ describe('sendVisitReminders', () => {
   });
 
   test('reminds again for a rescheduled visit', async () => {
-    const visitReference = { conversationId: await seedVisit(), visitId: randomUUID() };
+    const listing = await seedListing(server, { ownerId: owner.id });
+    const visitReference = { conversationId: await seedVisit({}, listing), visitId: randomUUID() };
     await sendVisitReminders(server, REMINDER_TIME);
     await server.callAs(seeker, 'proposeVisit', {
       ...visitReference,
@@ -140,6 +148,21 @@ describe('the block trigger', () => {
 
     expect(await readVisitStatus(conversationId)).toBe('accepted');
   });
+});
+
+test("deleteListing cancels that listing's visits and notifies only the seeker", async () => {
+  const listing = await seedListing(server, { ownerId: owner.id });
+  const [conversationId] = await Promise.all([seedVisit({}, listing), seedVisit()]);
+
+  await server.callAs(owner, 'deleteListing', { listingId: listing.id });
+
+  expect((await readConversation(server, conversationId)).visit).toMatchObject({
+    status: 'cancelled',
+    statusChangedAt: expect.any(Number),
+  });
+  expect(server.pushService.sentPushes).toMatchObject([
+    { token: { value: seeker.id }, title: 'Visit cancelled', data: { conversationId } },
+  ]);
 });
 
 test("cancelUserVisits cancels only the user's open, upcoming visits", async () => {

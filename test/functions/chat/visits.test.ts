@@ -1,4 +1,4 @@
-import { DAY_MS, getInstant, HOUR_MS, MAX_VISIT_LEAD_DAYS } from '@barsati/domain';
+import { DAY_MS, getInstant, getListingPath, HOUR_MS, MAX_VISIT_LEAD_DAYS } from '@barsati/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
@@ -12,11 +12,11 @@ const CURRENT_TIME = getInstant('2030-03-01', '09:00');
 const STARTS_AT = getInstant('2030-03-02', '00:30');
 
 const server = setUpTestServer();
-let seeker, owner, conversationId;
+let seeker, owner, listing, conversationId;
 
 beforeEach(async () => {
   server.setCurrentTime(CURRENT_TIME);
-  ({ seeker, owner, conversationId } = await seedThread(server));
+  ({ seeker, owner, listing, conversationId } = await seedThread(server));
 });
 
 async function proposeVisit(user, { visitId = randomUUID(), startsAt = STARTS_AT } = {}) {
@@ -40,6 +40,7 @@ describe('proposeVisit', () => {
       proposedAt: CURRENT_TIME,
       startsAt: STARTS_AT,
       status: 'proposed',
+      statusChangedAt: null,
       unseenByUserId: owner.id,
     });
     expect(server.pushService.sentPushes).toMatchObject([
@@ -105,6 +106,15 @@ describe('proposeVisit', () => {
     );
   });
 
+  test.each([
+    ['hidden', (listingRef) => listingRef.update({ status: 'hidden' })],
+    ['deleted', (listingRef) => listingRef.delete()],
+  ])('rejects a %s post', async (_name, removePost) => {
+    await removePost(server.firestore.doc(getListingPath(listing.id)));
+
+    await expectRefusal(proposeVisit(seeker), 'post_not_found');
+  });
+
   test.each([0, MAX_VISIT_LEAD_DAYS * DAY_MS + 1])('rejects a lead of %d ms', async (leadMs) => {
     const startsAt = CURRENT_TIME + leadMs;
 
@@ -123,7 +133,7 @@ describe('setVisitStatus', () => {
     await setVisitStatus(owner, visitId, status);
     await setVisitStatus(owner, visitId, status);
 
-    expect(await readVisit()).toMatchObject({ status });
+    expect(await readVisit()).toMatchObject({ status, statusChangedAt: CURRENT_TIME });
     expect(getPushes(server, seeker)).toMatchObject([
       { title: 'Vikram Shah', body: expect.stringMatching(expectedBody) },
     ]);

@@ -17,6 +17,7 @@ import { liftSuspension } from '../../../scripts/operatorActions';
 import { readDocument } from '../../support/readDocuments';
 import { setUpTestServer } from '../../support/testServer';
 import { buildVisit, readConversation } from '../support/conversations';
+import { getPushes, seedPushUser } from '../support/pushes';
 import { expectRefusal } from '../support/refusals';
 import { readReports, submitReport } from '../support/reports';
 import { runAfterNextQuery } from '../support/runAfterNextQuery';
@@ -34,8 +35,8 @@ const readStatuses = async () => (await readReports(server)).map(({ status }) =>
 beforeEach(async () => {
   [moderator, reporter, poster] = await Promise.all([
     seedUser(server, { isModerator: true }),
-    seedUser(server),
-    seedUser(server),
+    seedPushUser(server),
+    seedPushUser(server),
   ]);
   listing = await seedListing(server, { ownerId: poster.id });
   report = await submitReport(server, reporter, listing, { reason: 'broker' });
@@ -86,6 +87,26 @@ describe('hide_post', () => {
 
     expect((await readConversation(server, conversation.id)).visit.status).toBe('cancelled');
     expect((await readConversation(server, otherConversation.id)).visit).toEqual(visit);
+  });
+
+  test('notifies both participants of a cancelled visit', async () => {
+    await seedConversation(server, listing, reporter.id, { visit: buildVisit(reporter.id) });
+
+    await resolveReport('hide_post');
+
+    expect(getPushes(server, reporter)).toMatchObject([{ title: 'Visit cancelled' }]);
+    expect(getPushes(server, poster)).toMatchObject([{ title: 'Visit cancelled' }]);
+  });
+
+  test('keeps a new visit when the call is repeated after the post is restored', async () => {
+    await resolveReport('hide_post');
+    await seedListing(server, listing);
+    const visit = buildVisit(reporter.id);
+    const { id } = await seedConversation(server, listing, reporter.id, { visit });
+
+    await resolveReport('hide_post');
+
+    expect((await readConversation(server, id)).visit).toEqual(visit);
   });
 
   test("hides a post that was marked filled first, with the report's reason", async () => {

@@ -25,7 +25,6 @@ export function buildCallablePayloads(account): CallablePayloads {
     updateListing: { listingId: listing.id, listing: listingInput },
     confirmListing: { listingId: listing.id },
     setListingStatus: { listingId: listing.id, status: 'filled' },
-    deleteListing: { listingId: listing.id },
     publishRequirement: { requirementId: requirement.id, requirement: requirementInput },
     updateRequirement: { requirementId: requirement.id, requirement: requirementInput },
     setRequirementStatus: { requirementId: requirement.id, status: 'closed' },
@@ -44,6 +43,7 @@ export function buildCallablePayloads(account): CallablePayloads {
       conversationId,
     },
     resolveReport: { reportId: reportByUser.id, action: 'dismiss' },
+    deleteListing: { listingId: listing.id },
     deleteAccount: {},
   };
 }

@@ -35,6 +35,7 @@ export function buildVisit(proposerId: string, overrides: Partial<Visit> = {}): 
     proposedAt: Date.now() - DAY_MS,
     startsAt: Date.now() + DAY_MS,
     status: 'proposed',
+    statusChangedAt: null,
     unseenByUserId: null,
     ...overrides,
   };

@@ -37,7 +37,7 @@ async function chooseVisitTime(startsAt: number) {
 
 /** Launches the app as the seeker, to whom the owner has proposed a visit. */
 async function launchWithProposal() {
-  const { seeker, owner, conversationId } = await seedChat(app);
+  const { seeker, owner, listing, conversationId } = await seedChat(app);
   const ownerBackend = await connectAs(owner);
   const proposeAsOwner = (startsAt: number) =>
     ownerBackend.callFunction('proposeVisit', { conversationId, visitId: randomUUID(), startsAt });
@@ -48,7 +48,8 @@ async function launchWithProposal() {
     const visitId = (await readVisit()).id;
     await ownerBackend.callFunction('setVisitStatus', { conversationId, visitId, status });
   }
-  return { seeker, owner, backend, proposeAsOwner, respondAsOwner, readVisit };
+  const deleteListing = () => ownerBackend.callFunction('deleteListing', { listingId: listing.id });
+  return { seeker, owner, backend, proposeAsOwner, respondAsOwner, readVisit, deleteListing };
 }
 
 async function openProposedVisit() {
@@ -188,6 +189,16 @@ test('a block cancels the visit', async () => {
   await seedBlock(admin, { blockerId: owner.id, blockedId: seeker.id });
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
+test('the thread of a deleted listing offers no proposal', async () => {
+  const { deleteListing } = await openProposedVisit();
+
+  await deleteListing();
+
+  await screen.findByText('No longer available');
+  await screen.findByText('Cancelled');
+  expect(screen.queryAllByRole('button', { name: /^(Plan a visit|New time)$/ })).toHaveLength(0);
 });
 
 test('a cancellation that arrived while the thread was closed shows in it offline', async () => {

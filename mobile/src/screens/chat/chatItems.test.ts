@@ -49,6 +49,15 @@ test('a proposal after the last message sets the preview and the time', () => {
   });
 });
 
+test('an answer after the last message sets the preview and the time', () => {
+  const visit = { ...PROPOSAL, status: 'declined', statusChangedAt: 400 };
+
+  expect(buildSeekerItem({ visit, lastMessageAt: 300 })).toMatchObject({
+    preview: 'Visit declined',
+    activityTime: 400,
+  });
+});
+
 test('a message after the proposal sets the preview and the time', () => {
   expect(buildSeekerItem({ visit: PROPOSAL, lastMessageAt: 300 })).toMatchObject({
     preview: 'You: Hello',

@@ -3,6 +3,7 @@ import {
   getOtherParticipantId,
   getUnreadCount,
   getUnseenVisit,
+  getVisitChangeTime,
   type Conversation,
 } from '@barsati/domain';
 
@@ -38,7 +39,7 @@ function describeQueuedMessage({ body, createdAt, failureReason }: QueuedMessage
     : { preview: `Not sent: ${body}`, previewStyle: 'failed', activityTime: createdAt };
 }
 
-/** An unseen visit, or else the later of the last message and the visit's proposal. */
+/** An unseen visit, or else the later of the last message and the visit's last change. */
 function describeConversation(
   conversation: Conversation,
   userId: string,
@@ -53,11 +54,11 @@ function describeConversation(
   const previewStyle =
     canAcceptVisit || getUnreadCount(conversation, userId) > 0 ? 'emphasized' : 'regular';
 
-  if (visit !== null && (isVisitUnseen || visit.proposedAt >= lastMessageAt))
+  if (visit !== null && (isVisitUnseen || getVisitChangeTime(visit) >= lastMessageAt))
     return {
       preview: describeVisitStatus(visit.status),
       previewStyle,
-      activityTime: Math.max(visit.proposedAt, lastMessageAt),
+      activityTime: Math.max(getVisitChangeTime(visit), lastMessageAt),
     };
   const prefix = lastMessage?.senderId === userId ? 'You: ' : '';
   return { preview: prefix + (lastMessage?.body ?? ''), previewStyle, activityTime: lastMessageAt };

@@ -1,5 +1,6 @@
+import { getVisitChangeTime } from '@barsati/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
 
 import { OfflineBanner } from '../../../components/states/OfflineBanner';
@@ -14,6 +15,8 @@ import { ThreadHeader } from './ThreadHeader';
 import { ThreadSheets, type ThreadSheetName } from './ThreadSheets';
 import type { TimelineItem } from './timeline';
 import { VisitSheet } from './VisitSheet';
+
+const LATEST_POSITION = { offset: 0, animated: false };
 
 function UnavailableThread(): ReactElement {
   const navigation = useNavigation();
@@ -36,12 +39,21 @@ export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactEle
   const queueMessage = useSendMessage(conversationId, thread.subject);
   const [openSheetName, setOpenSheetName] = useState<ThreadSheetName | null>(null);
   const listRef = useRef<FlatList<TimelineItem>>(null);
+  const visit = thread.conversation?.visit;
+  const visitChangeTime = visit ? getVisitChangeTime(visit) : null;
+
+  // A change moves the visit's card to the end, and an open thread marks it as seen.
+  useEffect(() => {
+    if (visitChangeTime !== null) listRef.current?.scrollToOffset(LATEST_POSITION);
+  }, [visitChangeTime]);
+
   if (thread.isUnavailable) return <UnavailableThread />;
 
+  const canProposeVisit = thread.subject?.post.status !== 'removed';
   const openVisitSheet = (): void => setOpenSheetName('visit');
 
   function scrollToLatest(): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToOffset(LATEST_POSITION);
   }
 
   function sendMessage(body: string): void {
@@ -70,7 +82,11 @@ export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactEle
       );
     }
     return (
-      <Composer conversationId={conversationId} onSend={sendMessage} onPlanVisit={openVisitSheet} />
+      <Composer
+        conversationId={conversationId}
+        onSend={sendMessage}
+        onPlanVisit={canProposeVisit ? openVisitSheet : undefined}
+      />
     );
   }
 
@@ -92,6 +108,7 @@ export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactEle
         ref={listRef}
         thread={thread}
         canSend={recipient?.isReachable ?? true}
+        canProposeVisit={canProposeVisit}
         onSend={sendMessage}
         onPlanVisit={openVisitSheet}
         onReport={() => setOpenSheetName('report')}
@@ -101,6 +118,7 @@ export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactEle
         isOpen={openSheetName === 'visit'}
         onClose={() => setOpenSheetName(null)}
         thread={thread}
+        canPropose={canProposeVisit}
       />
       {recipient && (
         <ThreadSheets

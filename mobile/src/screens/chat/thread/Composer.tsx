@@ -11,7 +11,8 @@ const COUNTER_MIN_LENGTH = 0.9 * MAX_MESSAGE_LENGTH;
 interface ComposerProps {
   conversationId: string;
   onSend: (body: string) => void;
-  onPlanVisit: () => void;
+  /** Undefined when the post is hidden or deleted. */
+  onPlanVisit?: () => void;
 }
 
 /** Only this component subscribes to the typed text, so a keystroke renders no message. */
@@ -39,7 +40,9 @@ export function Composer({ conversationId, onSend, onPlanVisit }: ComposerProps)
         </View>
       )}
       <View className="flex-row items-end gap-2">
-        <IconButton icon="calendar-outline" label="Plan a visit" onPress={onPlanVisit} />
+        {onPlanVisit && (
+          <IconButton icon="calendar-outline" label="Plan a visit" onPress={onPlanVisit} />
+        )}
         <TextInput
           aria-label="Message"
           placeholder="Message"

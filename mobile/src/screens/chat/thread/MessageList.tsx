@@ -50,6 +50,7 @@ interface MessageListProps {
   ref: Ref<FlatList<TimelineItem>>;
   thread: Thread;
   canSend: boolean;
+  canProposeVisit: boolean;
   onSend: (body: string) => void;
   onPlanVisit: () => void;
   onReport: () => void;
@@ -60,6 +61,7 @@ export function MessageList({
   ref,
   thread,
   canSend,
+  canProposeVisit,
   onSend,
   onPlanVisit,
   onReport,
@@ -84,6 +86,7 @@ export function MessageList({
             conversationId={thread.conversationId}
             visit={item.visit}
             currentTime={currentTime}
+            canPropose={canProposeVisit}
             onChange={canSend ? onPlanVisit : undefined}
           />
         );

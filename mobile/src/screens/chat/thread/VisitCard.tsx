@@ -27,6 +27,7 @@ interface VisitCardProps {
   conversationId: string;
   visit: Visit;
   currentTime: number;
+  canPropose: boolean;
   /** Undefined when the other user cannot be contacted. */
   onChange?: () => void;
 }
@@ -35,14 +36,16 @@ export function VisitCard({
   conversationId,
   visit,
   currentTime,
+  canPropose,
   onChange,
 }: VisitCardProps): ReactElement {
   const userId = useOwnProfile().id;
   const allowedResponses = getAllowedVisitResponses(visit, userId, currentTime);
+  const isUpcoming = allowedResponses.length > 0;
   const alignmentClass = visit.proposerId === userId ? 'self-end' : 'self-start';
   const cardClass = `w-[280px] max-w-[88%] rounded-[20px] bg-surface px-4 pb-1.5 pt-4 ${alignmentClass}`;
 
-  if (onChange && allowedResponses.includes('accepted')) {
+  if (onChange && canPropose && allowedResponses.includes('accepted')) {
     return (
       <View className={`gap-1 ${cardClass}`}>
         <View className="gap-3">
@@ -59,9 +62,9 @@ export function VisitCard({
       <VisitSummary title="Visit" visit={visit} />
       <View className="mt-0.5 min-h-11 flex-row flex-wrap content-center items-center justify-between">
         <Tag {...getStatusTag(visit, currentTime)} />
-        {onChange && (
+        {onChange && (canPropose || isUpcoming) && (
           <Button
-            label={allowedResponses.length > 0 ? 'Change' : 'New time'}
+            label={isUpcoming ? 'Change' : 'New time'}
             variant="text"
             size="small"
             onPress={onChange}

@@ -2,13 +2,14 @@ import { getAllowedVisitResponses, type Visit } from '@barsati/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, ConfirmationSheet, Sheet } from '../../../components/ui';
+import { Banner, Button, ConfirmationSheet, Sheet } from '../../../components/ui';
 import { useCurrentTime } from '../../../hooks/clock';
 import { useIsOffline } from '../../../hooks/device';
 import { useOwnProfile } from '../../../hooks/session';
 import type { Thread } from '../../../hooks/thread';
 import { useVisitResponder } from '../../../hooks/visits';
 import { describeVisitStatus, formatVisitTime } from '../../../text/chatText';
+import { FAILURE_MESSAGES } from '../../../text/failureMessages';
 import { VisitForm } from './VisitForm';
 import { VisitResponseButtons } from './VisitResponseButtons';
 import { VisitSummary } from './VisitSummary';
@@ -17,10 +18,12 @@ interface VisitSheetProps {
   isOpen: boolean;
   onClose: () => void;
   thread: Thread;
+  /** False when the post is hidden or deleted. An upcoming visit can still be cancelled. */
+  canPropose: boolean;
 }
 
 /** Proposes a visit. It repeats an upcoming visit, whose card can be far back in the thread. */
-export function VisitSheet({ isOpen, onClose, thread }: VisitSheetProps): ReactElement {
+export function VisitSheet({ isOpen, onClose, thread, canPropose }: VisitSheetProps): ReactElement {
   const { conversationId } = thread;
   const userId = useOwnProfile().id;
   const currentTime = useCurrentTime();
@@ -62,11 +65,15 @@ export function VisitSheet({ isOpen, onClose, thread }: VisitSheetProps): ReactE
             )}
           </View>
         )}
-        <VisitForm
-          thread={thread}
-          submitLabel={upcomingVisit ? 'Propose new time' : 'Propose visit'}
-          onProposed={onClose}
-        />
+        {canPropose ? (
+          <VisitForm
+            thread={thread}
+            submitLabel={upcomingVisit ? 'Propose new time' : 'Propose visit'}
+            onProposed={onClose}
+          />
+        ) : (
+          <Banner tone="neutral" message={FAILURE_MESSAGES.post_not_found} />
+        )}
       </Sheet>
       {visitToCancel && (
         <ConfirmationSheet

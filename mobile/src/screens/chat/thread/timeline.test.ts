@@ -39,7 +39,13 @@ test('a message that is both queued and delivered shows once', () => {
   expect(getRowNames({ queuedMessages })).toEqual(['day', 'first', 'day', 'second']);
 });
 
-test('a visit shows at the time of its proposal', () => {
+test('a visit shows at its last change, even when its proposal is not loaded', () => {
+  const visit = { proposedAt: MONDAY - 1, statusChangedAt: TUESDAY + 1 };
+
+  expect(getRowNames({ visit, isComplete: false }).at(-1)).toBe('visit');
+});
+
+test('a visit with no statusChangedAt shows at the time of its proposal', () => {
   const visit = { proposedAt: MONDAY + 1 };
 
   expect(getRowNames({ visit })).toEqual(['day', 'first', 'visit', 'day', 'second']);

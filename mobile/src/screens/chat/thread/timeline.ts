@@ -1,4 +1,10 @@
-import { getLastReadTime, getOtherParticipantId, type Message, type Visit } from '@barsati/domain';
+import {
+  getLastReadTime,
+  getOtherParticipantId,
+  getVisitChangeTime,
+  type Message,
+  type Visit,
+} from '@barsati/domain';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { QueuedMessage } from '../../../hooks/messageQueue';
@@ -44,13 +50,14 @@ function buildServerItems(
   const items = messages.map((message) => toMessageItem(message, getStatus(message))).reverse();
   const { visit } = conversation;
   if (visit === null) return items;
-  const visitIndex = items.filter(({ time }) => time <= visit.proposedAt).length;
-  // Each proposal is a new row, because `maintainVisibleContentPosition` follows a row that moves.
+  const changeTime = getVisitChangeTime(visit);
+  const visitIndex = items.filter(({ time }) => time <= changeTime).length;
+  // Each change is a new row, because `maintainVisibleContentPosition` follows a row that moves.
   if (visitIndex > 0 || isComplete)
     items.splice(visitIndex, 0, {
       type: 'visit',
-      key: `visit-${visit.id}`,
-      time: visit.proposedAt,
+      key: `visit-${visit.id}-${visit.status}`,
+      time: changeTime,
       visit,
     });
   return items;

@@ -30,7 +30,7 @@ export function DeleteListingSheet({
     <ConfirmationSheet
       isOpen={isOpen}
       title="Delete this listing?"
-      message={`“${listing.title}” and its photos will be gone for good. Your chats stay.`}
+      message={`“${listing.title}” and its photos will be gone for good. We'll cancel any upcoming visits and tell the visitors. Your chats stay.`}
       confirmLabel="Delete listing"
       isBusy={isLoading}
       onConfirm={confirmDeletion}
