@@ -7,6 +7,7 @@ import { runAndLogError } from '../runAndLogError';
 import { restoreState } from '../storedState';
 import { storedDraft, watchDraftChanges } from './draftStorage';
 import { removeLocalPhotos, retryUpload } from './photoFiles';
+import { watchStaleDraft } from './staleDraft';
 import { submitListing } from './submitListing';
 
 /** A discarded edit or a killed app can leave files that the draft does not use. */
@@ -21,6 +22,7 @@ export const postingFeature: AccountFeature = {
   restore: (userId) => restoreState(userId, storedDraft),
   *run(userId, services) {
     yield* watchDraftChanges(userId);
+    yield* watchStaleDraft();
     yield* takeEvery(submissionRequested, ({ payload }) => submitListing(services, payload));
     yield* takeEvery(uploadRetried, ({ payload }) => retryUpload(services, payload));
     yield* takeEvery(draftRemoved, ({ payload }) =>

@@ -5,7 +5,6 @@ import { toFailure } from '../../../api/failure';
 import type { Services } from '../../../services/services';
 import { baseApi } from '../../endpoints/baseApi';
 import {
-  draftRemoved,
   publishAttempted,
   selectDraft,
   selectUploads,
@@ -15,6 +14,7 @@ import {
   type SubmissionRequest,
 } from '../../slices/draft';
 import { removeLocalPhotos, uploadLocalPhotos } from './photoFiles';
+import { removeMatchingDraft } from './staleDraft';
 
 function* saveListing(
   { backend }: Services,
@@ -66,9 +66,8 @@ function* runSubmission(services: Services, request: SubmissionRequest): SagaGen
     return;
   }
 
-  const draft = yield* select(selectDraft);
-  if (mode === 'publish' && draft !== null) yield* put(draftRemoved(draft));
-  else yield* removeLocalPhotos(services, listing.photos);
+  yield* removeMatchingDraft([listingId]);
+  yield* removeLocalPhotos(services, listing.photos);
   yield* put(submissionFinished({ mode, listingId, status: 'succeeded' }));
 }
 
