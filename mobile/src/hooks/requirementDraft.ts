@@ -7,8 +7,14 @@ import type { RootState } from '../store/rootReducer';
 import {
   requirementDraftChanged,
   requirementDraftSchema,
+  selectHasRequirementDraft,
   selectRequirementDraft,
 } from '../store/slices/requirementDraft';
+import { useAppSelector } from './store';
+
+export function useHasRequirementDraft(): boolean {
+  return useAppSelector(selectHasRequirementDraft);
+}
 
 interface RequirementDraftControls {
   requirementId: string;

@@ -31,12 +31,12 @@ export const requirementDraftSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    // A draft outlasts a publish whose response was lost. Once its requirement is closed, a repeated
-    // publish of that requirementId would report success and leave it closed.
+    // A draft outlasts a publish whose response was lost, and publishing it again overwrites that
+    // requirement. An open form holds its requirementId itself, so its retry is unaffected.
     builder.addMatcher(
-      requirementEndpoints.setRequirementStatus.matchFulfilled,
-      (state, { meta }) => {
-        if (meta.arg.originalArgs.requirementId === state.draft?.requirementId) state.draft = null;
+      requirementEndpoints.getOwnRequirements.matchFulfilled,
+      (state, { payload: requirements }) => {
+        if (requirements.some(({ id }) => id === state.draft?.requirementId)) state.draft = null;
       },
     );
   },

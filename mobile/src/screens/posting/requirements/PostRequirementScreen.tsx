@@ -6,7 +6,7 @@ import { Button, EmptyState, Screen, ScreenHeader, useToast } from '../../../com
 import { useServices } from '../../../context/ServicesContext';
 import { useIsOffline } from '../../../hooks/device';
 import { usePushPermissionRequest } from '../../../hooks/push';
-import { useRequirementDraft } from '../../../hooks/requirementDraft';
+import { useHasRequirementDraft, useRequirementDraft } from '../../../hooks/requirementDraft';
 import {
   useActiveRequirementCount,
   useGetOwnRequirementsQuery,
@@ -23,7 +23,7 @@ import { RequirementFormSkeleton } from './RequirementFormSkeleton';
 function usePrefilledValues(): RequirementFormValues {
   const { tags, budget } = useMatchViewer();
   const { center } = useCurrentSearch();
-  // After "Use my location", `center` is the user's own position under the nearest locality's name.
+  // After "Use my location", `center` is the user's grid point under the nearest locality's name.
   const nearestLocality = useServices().geocoder.findNearestLocality(center);
   const { name, city, lat, lng } = nearestLocality?.name === center.name ? nearestLocality : center;
   return {
@@ -38,28 +38,50 @@ function usePrefilledValues(): RequirementFormValues {
   };
 }
 
+interface DraftFormProps {
+  header: ReactElement;
+  onPublished: () => void;
+}
+
+function DraftForm({ header, onPublished }: DraftFormProps): ReactElement {
+  const defaultValues = usePrefilledValues();
+  const [publishRequirement, mutation] = usePublishRequirementMutation();
+  const { requirementId, restoredValues, setDraftValues } = useRequirementDraft();
+  // A draft that was restored while own requirements could not load can already be on the server.
+  const isRetry = restoredValues !== undefined || mutation.isError;
+
+  return (
+    <RequirementForm
+      header={header}
+      defaultValues={defaultValues}
+      restoredValues={restoredValues}
+      submitLabel="Publish"
+      mutation={mutation}
+      onSubmit={(requirement) => publishRequirement({ requirementId, requirement, isRetry })}
+      onDraftChange={setDraftValues}
+      onSaved={onPublished}
+    />
+  );
+}
+
 export function PostRequirementScreen({
   navigation,
 }: ScreenProps<'PostRequirement'>): ReactElement {
   const showToast = useToast();
   const requestPushPermission = usePushPermissionRequest();
   const isOffline = useIsOffline();
-  const defaultValues = usePrefilledValues();
   const ownRequirementsQuery = useGetOwnRequirementsQuery();
   const activeCount = useActiveRequirementCount();
-  const [publishRequirement, mutation] = usePublishRequirementMutation();
-  const { requirementId, restoredValues, setDraftValues } = useRequirementDraft();
-  const isRestored = restoredValues !== undefined;
-  // A restored draft can already be on the server, if the response to its publish was lost.
-  const isRetry = isRestored || mutation.isError;
+  const hasDraft = useHasRequirementDraft();
 
+  // A draft also waits for own requirements, which remove it if it is already published.
   // The server enforces the limit too, so a count that cannot load does not withhold the form.
   const canOpenForm =
     activeCount === undefined
       ? isOffline || ownRequirementsQuery.isError
-      : activeCount < MAX_ACTIVE_REQUIREMENTS;
+      : hasDraft || activeCount < MAX_ACTIVE_REQUIREMENTS;
   // Once open, the form stays open, so that a later change of `activeCount` discards no input.
-  const [isFormOpen, setIsFormOpen] = useState(isRestored);
+  const [isFormOpen, setIsFormOpen] = useState(false);
   if (canOpenForm && !isFormOpen) setIsFormOpen(true);
 
   const openMyRequirements = (): void => navigation.popTo('MyRequirements');
@@ -71,20 +93,7 @@ export function PostRequirementScreen({
   }
 
   const header = <ScreenHeader title="Post Requirement" />;
-  if (isFormOpen) {
-    return (
-      <RequirementForm
-        header={header}
-        defaultValues={defaultValues}
-        restoredValues={restoredValues}
-        submitLabel="Publish"
-        mutation={mutation}
-        onSubmit={(requirement) => publishRequirement({ requirementId, requirement, isRetry })}
-        onDraftChange={setDraftValues}
-        onSaved={handlePublished}
-      />
-    );
-  }
+  if (isFormOpen) return <DraftForm header={header} onPublished={handlePublished} />;
   return (
     <Screen background="surface" header={header} isScrollable>
       {activeCount === undefined ? (
