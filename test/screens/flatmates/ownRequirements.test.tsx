@@ -208,12 +208,6 @@ describe('The requirement draft', () => {
     await pressButton('Post a requirement');
   }
 
-  async function publishWithLostResponse() {
-    dropNextResponse('publishRequirement');
-    await pressButton('Publish');
-    await screen.findByText(/We couldn't reach Barsati/);
-  }
-
   test('restores incomplete and invalid input after a restart', async () => {
     const user = await openForm();
     await pressRadio('PG');
@@ -238,6 +232,7 @@ describe('The requirement draft', () => {
   test('is removed by Discard, also with no edit since the restart', async () => {
     const user = await createDraft();
     await restartAndOpenForm();
+    await screen.findByDisplayValue(NOTE);
 
     await pressButton('Go back');
     await pressButton('Discard changes');
@@ -255,25 +250,17 @@ describe('The requirement draft', () => {
     await waitForDraftRemoval(user);
   });
 
-  test('leaves one requirement, with the latest input, after a lost response and a restart', async () => {
+  test('does not open when its requirement is already published', async () => {
     const user = await createDraft();
-    await publishWithLostResponse();
-    await restartAndOpenForm();
+    const { requirementId } = await readDraft(user);
+    await app.seedRequirement({ id: requirementId, userId: user.id });
+    await app.restart();
+    await openTab('Flatmates');
 
-    await enterText('Note (optional)', 'Near a park');
-    await pressButton('Publish');
+    await pressButton('Post a requirement');
 
-    await screen.findByText('Your requirement is live');
-    expect(await readRequirements(user)).toMatchObject([{ note: 'Near a park' }]);
-  });
-
-  test('is removed when its requirement is closed after a lost response', async () => {
-    const user = await createDraft();
-    await publishWithLostResponse();
-    await restartAndOpenMyRequirements();
-
-    await pressButton('Close requirement');
-
+    await screen.findByRole('button', { name: 'Publish' });
+    expect(screen.queryByDisplayValue(NOTE)).not.toBeOnTheScreen();
     await waitForDraftRemoval(user);
   });
 
@@ -364,6 +351,17 @@ describe('My Requirements', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('₹8,000 – ₹18,000')).toBeOnTheScreen();
+  });
+
+  test('Edit does not add a locality that is stored at the same grid point', async () => {
+    const { name, lat, lng } = app.city.hsrLayout;
+    await openMyRequirements([{ localities: [{ name, lat: lat + 0.001, lng }] }]);
+    await pressButton('Edit');
+
+    await pressButton('Add locality');
+    await pressButton('HSR Layout');
+
+    expect(await screen.findAllByRole('button', { name: 'Remove HSR Layout' })).toHaveLength(1);
   });
 
   test('explains a hidden requirement, and offers no Edit or Reopen', async () => {

@@ -1,4 +1,4 @@
-import { MAX_REQUIREMENT_LOCALITIES, type RequirementInput } from '@barsati/domain';
+import { MAX_REQUIREMENT_LOCALITIES, snapToGrid, type RequirementInput } from '@barsati/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,8 +8,10 @@ import { useCurrentSearch } from '../../../hooks/searchCriteria';
 
 type PreferredLocality = RequirementInput['localities'][number];
 
-function getLocalityKey({ name, lat, lng }: PreferredLocality): string {
-  return `${name} ${lat} ${lng}`;
+/** The server stores a locality snapped to the grid, whereas the geocoder's is exact. */
+function getLocalityKey(locality: PreferredLocality): string {
+  const { lat, lng } = snapToGrid(locality);
+  return `${locality.name} ${lat} ${lng}`;
 }
 
 interface LocalitiesFieldProps {
