@@ -20,7 +20,7 @@ const MAX_CACHED_LISTINGS = 3 * PAGE_SIZE;
 export const searchCriteriaSchema = z.object({
   /** Null stands for the profile's city. */
   center: localitySchema.nullable(),
-  /** Null until the user sets a radius. */
+  /** Null until the user sets a radius, and again after a change to a whole city. */
   radiusKm: radiusKmSchema.nullable(),
   filters: listingFiltersSchema,
   recentLocalities: z.array(localitySchema),
@@ -43,6 +43,8 @@ export const searchSlice = createSlice({
   reducers: {
     centerChanged({ criteria }, { payload: center }: PayloadAction<Locality | null>) {
       criteria.center = center;
+      const isWholeCity = center === null || center.name === center.city;
+      if (isWholeCity) criteria.radiusKm = null;
     },
     radiusChanged({ criteria }, { payload: radiusKm }: PayloadAction<number | null>) {
       criteria.radiusKm = radiusKm;
