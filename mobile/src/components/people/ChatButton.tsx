@@ -1,7 +1,7 @@
 import { getConversationId, type PostReference } from '@barsati/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useOpenScreen } from '../../hooks/postNavigation';
 import { useOwnProfile } from '../../hooks/session';
 import { Button } from '../ui';
 
@@ -12,14 +12,14 @@ interface ChatButtonProps {
 
 /** Makes no request, so it works offline. The first message creates the conversation. */
 export function ChatButton({ post, className }: ChatButtonProps): ReactElement {
-  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
   const conversationId = getConversationId(post, useOwnProfile().id);
   return (
     <Button
       label="Chat"
       icon="chatbubble-outline"
       className={className}
-      onPress={() => navigation.navigate('ChatThread', { conversationId })}
+      onPress={() => openScreen('ChatThread', { conversationId })}
     />
   );
 }
