@@ -1,3 +1,4 @@
+import { snapToGrid } from '@barsati/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -33,12 +34,12 @@ test('opening the tab shows no prompt and no banner', async () => {
   expect(screen.queryByText('Set location')).not.toBeOnTheScreen();
 });
 
-test('a granted position becomes the shared centre, named after the nearest locality', async () => {
+test("a position's grid point becomes the shared centre, named after the nearest locality", async () => {
   const coordinates = { lat: app.city.whitefield.lat + 0.004, lng: app.city.whitefield.lng };
 
   await requestLocation({ coordinates });
 
-  await waitForMapCenter(coordinates);
+  await waitForMapCenter(snapToGrid(coordinates));
   await openTab('Listings');
   expect(await screen.findByText('Whitefield')).toBeOnTheScreen();
 });
@@ -82,7 +83,7 @@ test('a timeout can be retried', async () => {
 
   await pressButton('Try again');
 
-  await waitForMapCenter({ lat, lng });
+  await waitForMapCenter(snapToGrid({ lat, lng }));
 });
 
 test('a position outside India gets a message and leaves the centre unchanged', async () => {

@@ -1,4 +1,4 @@
-import { coordinatesSchema, type Locality } from '@barsati/domain';
+import { coordinatesSchema, snapToGrid, type Locality } from '@barsati/domain';
 
 import type { PositionFailure } from '../../services/location/locationService';
 import type { Services } from '../../services/services';
@@ -7,16 +7,17 @@ import { baseApi, createQueryFn } from './baseApi';
 export type LocationFailure = PositionFailure | 'outside_india';
 type LocationResult = { locality: Locality } | { failure: LocationFailure };
 
-/** Resolves to the device's position, named after the nearest locality. */
+/** Resolves to the grid point of the device's position, named after that point's nearest locality. */
 async function locateUser({ locationService, geocoder }: Services): Promise<LocationResult> {
   const result = await locationService.requestPosition();
   if ('failure' in result) return result;
 
-  const coordinates = coordinatesSchema.safeParse(result.coordinates).data;
-  const nearestLocality = coordinates && geocoder.findNearestLocality(coordinates);
+  const gridPoint = snapToGrid(result.coordinates);
+  const isInIndia = coordinatesSchema.safeParse(gridPoint).success;
+  const nearestLocality = isInIndia ? geocoder.findNearestLocality(gridPoint) : undefined;
   if (nearestLocality === undefined) return { failure: 'outside_india' };
   const { name, city } = nearestLocality;
-  return { locality: { name, city, ...result.coordinates } };
+  return { locality: { name, city, ...gridPoint } };
 }
 
 export const { useIsLocationDeniedQuery, useLocateUserMutation } = baseApi
