@@ -22,11 +22,12 @@ export function AddressSheet({
   recipientName,
   onSend,
 }: AddressSheetProps): ReactElement {
-  const {
-    data: location,
-    error,
-    refetch,
-  } = useGetListingLocationQuery(isOpen ? listingId : skipToken);
+  const { data, error, isFetching, refetch } = useGetListingLocationQuery(
+    isOpen ? listingId : skipToken,
+    { refetchOnMountOrArgChange: true },
+  );
+  // Until a request succeeds, `data` is the previous result, which can predate an edit.
+  const location = isFetching || error ? undefined : data;
   const address = location?.address ?? '';
 
   function sendAddress(): void {
