@@ -66,6 +66,7 @@ export async function startHeadlessPhone(
   return {
     kill,
     waitForState,
+    pushService: device.pushService,
     getBackend: () => backend,
     getState: () => store.getState(),
     dispatch: (action) => store.dispatch(action),

@@ -1,4 +1,4 @@
-import { pushTokenSchema, SECOND_MS } from '@barsati/domain';
+import { pushTokenSchema, SECOND_MS, type Settings } from '@barsati/domain';
 import { createAction, isAnyOf, type Action } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
 import {
@@ -9,6 +9,7 @@ import {
   race,
   select,
   take,
+  takeLatest,
   takeLeading,
   type SagaGenerator,
 } from 'typed-redux-saga';
@@ -18,7 +19,7 @@ import { toFailure } from '../../api/failure';
 import { applyTimeout } from '../../api/timeout';
 import type { Services } from '../../services/services';
 import { pushEndpoints } from '../endpoints/push';
-import { connectionRenewed, selectIsOffline } from '../slices/device';
+import { connectionRenewed, selectIsForeground, selectIsOffline } from '../slices/device';
 import {
   profileReceived,
   selectSessionStage,
@@ -38,23 +39,32 @@ const HAS_PROMPTED_KEY = 'hasPromptedForPush';
 const RETRY_DELAY_MS = 30 * SECOND_MS;
 
 const registrationSchema = z.object({ userId: z.string(), token: pushTokenSchema });
-type Registration = z.infer<typeof registrationSchema>;
+
+interface Registration extends z.infer<typeof registrationSchema> {
+  /** Settings from before the registration, which the store holds until the listener delivers it. */
+  outdatedSettings: Settings;
+}
 
 export const pushPromptRequested = createAction('push/promptRequested');
 const pushPromptAnswered = createAction('push/promptAnswered');
 const pushTokenChanged = createAction('push/tokenChanged');
+const settingsRefreshed = createAction('push/settingsRefreshed');
 
 const isRegistrationEvent = isAnyOf(
   sessionStarted,
   sessionEnded,
   profileReceived,
   connectionRenewed,
+  settingsRefreshed,
   pushTokenChanged,
   pushPromptAnswered,
   pushEndpoints.requestPushPermission.matchFulfilled,
 );
 
-/** Settings also arrive with each renewal of the open-thread lease, which needs no registration. */
+/**
+ * Settings also arrive with each renewal of the open-thread lease, which needs no registration.
+ * Another phone's token is no trigger either: two phones would replace each other's in a loop.
+ */
 function isSyncTrigger(action: Action): boolean {
   if (settingsReceived.match(action)) return action.payload.pushToken === null;
   return isRegistrationEvent(action);
@@ -89,14 +99,19 @@ function* syncRegistration(
 
   // iOS does not settle this request while APNs is unreachable.
   const token = yield* call(() => applyTimeout(pushService.register()));
-  const hasServerToken = (yield* select(selectSettings)).pushToken !== null;
+  const settings = yield* select(selectSettings);
+  const hasServerToken =
+    settings.pushToken?.value === token.value || settings === confirmed?.outdatedSettings;
   if (hasServerToken && confirmed?.userId === userId && confirmed.token.value === token.value)
     return confirmed;
 
   // Stored first: the server can apply a request whose reply is lost.
   yield* call(saveValue, DEVICE_SCOPE, REGISTRATION_KEY, { userId, token });
   yield* call(() => backend.callFunction('setPushToken', { token }));
-  return { userId, token };
+  // A null pushToken that arrived during the request can be a later removal.
+  const latestSettings = yield* select(selectSettings);
+  const outdatedSettings = latestSettings.pushToken === null ? settings : latestSettings;
+  return { userId, token, outdatedSettings };
 }
 
 /**
@@ -126,11 +141,18 @@ function* showFirstPrompt({ pushService }: Services): SagaGenerator<void> {
   yield* put(pushPromptAnswered());
 }
 
+/** A token that changed while the app was in the background arrives after `connectionRenewed`. */
+function* reportRefreshedSettings(): SagaGenerator<void> {
+  yield* take(settingsReceived);
+  if (yield* select(selectIsForeground)) yield* put(settingsRefreshed());
+}
+
 export const pushFeature: AccountFeature = {
   *run(_userId, services) {
     yield* takeLeading(pushPromptRequested, () =>
       runAndLogError('The notification prompt', () => showFirstPrompt(services)),
     );
+    yield* takeLatest(connectionRenewed, reportRefreshedSettings);
     yield* forwardSubscription(services.pushService.watchToken, () => pushTokenChanged());
   },
   *cleanUp(_userId, { pushService }) {
