@@ -15,7 +15,7 @@ import { selectExcludedUserIds } from '../store/slices/blocks';
 import { savedListingIdsRequested, selectSavedListingIds } from '../store/slices/savedListings';
 import { getFailureMessage, type QueryError } from '../text/failureMessages';
 import { useIsOffline } from './device';
-import { getPaging, type Paging } from './paging';
+import { FIRST_PAGE_ONLY, getPaging, type Paging } from './paging';
 import { useAppDispatch, useAppSelector } from './store';
 
 export function useSavedListingCount(): number {
@@ -106,7 +106,7 @@ export function useSavedListings(): SavedListings {
     paging: getPaging(query),
     refetch() {
       dispatch(savedListingIdsRequested());
-      return query.refetch();
+      return query.refetch(FIRST_PAGE_ONLY);
     },
   };
 }

@@ -15,7 +15,7 @@ import {
   useListPadding,
   type ChoiceOption,
 } from '../../components/ui';
-import { getPaging, usePullToRefresh } from '../../hooks/paging';
+import { FIRST_PAGE_ONLY, getPaging, usePullToRefresh } from '../../hooks/paging';
 import { useGetOpenReportsInfiniteQuery, useReportResolution } from '../../hooks/reports';
 import { ReportCard } from './ReportCard';
 import { ReportCardSkeleton } from './ReportCardSkeleton';
@@ -32,7 +32,7 @@ export function ModerationScreen(): ReactElement {
   const query = useGetOpenReportsInfiniteQuery(source);
   const reports = query.currentData?.pages.flatMap((page) => page.items);
   const paging = getPaging(query);
-  const pullToRefresh = usePullToRefresh(() => query.refetch());
+  const pullToRefresh = usePullToRefresh(() => query.refetch(FIRST_PAGE_ONLY));
   const resolution = useReportResolution();
 
   const emptyList =
