@@ -76,13 +76,17 @@ function matchesGender(
 }
 
 /** A stored search outlives its `availableBy`, which from then on means today. */
+export function getEffectiveAvailableBy(availableBy: string, today: string): string {
+  return availableBy < today ? today : availableBy;
+}
+
 function matchesAvailability(
   { availableFrom }: Listing,
   { availableBy }: ListingFilters,
   currentTime: number,
 ): boolean {
-  if (availableBy === null || availableFrom <= availableBy) return true;
-  return availableFrom <= getCalendarDate(currentTime);
+  if (availableBy === null) return true;
+  return availableFrom <= getEffectiveAvailableBy(availableBy, getCalendarDate(currentTime));
 }
 
 export function matchesListingFilters(

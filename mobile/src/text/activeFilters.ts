@@ -1,4 +1,10 @@
-import { formatRupeeRange, formatRupees, type ListingFilters } from '@barsati/domain';
+import {
+  formatRupeeRange,
+  formatRupees,
+  getCalendarDate,
+  getEffectiveAvailableBy,
+  type ListingFilters,
+} from '@barsati/domain';
 
 import { formatShortDate } from './formats';
 import {
@@ -57,7 +63,8 @@ function describeGender({ gender, isGenderExclusive }: ListingFilters): ActiveFi
 
 function describeAvailability({ availableBy }: ListingFilters): ActiveFilter[] {
   if (availableBy === null) return [];
-  return [{ label: `By ${formatShortDate(availableBy)}`, removal: { availableBy: null } }];
+  const effectiveDate = getEffectiveAvailableBy(availableBy, getCalendarDate(Date.now()));
+  return [{ label: `By ${formatShortDate(effectiveDate)}`, removal: { availableBy: null } }];
 }
 
 export function describeActiveFilters(filters: ListingFilters): ActiveFilter[] {

@@ -1,6 +1,7 @@
 import {
   AMENITIES,
   FURNISHINGS,
+  getEffectiveAvailableBy,
   MAX_RADIUS_KM,
   MIN_RADIUS_KM,
   OCCUPANCIES,
@@ -102,7 +103,9 @@ export function FilterFields({ control }: FilterFieldsProps): ReactElement {
       <View className="flex-row items-end gap-2">
         <DateField
           label="Available by"
-          value={availableBy.value ?? ''}
+          value={
+            availableBy.value === null ? '' : getEffectiveAvailableBy(availableBy.value, today)
+          }
           minimumDate={today}
           onChange={availableBy.onChange}
           className="flex-1"
