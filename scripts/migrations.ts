@@ -1,5 +1,5 @@
 import { parseDocument, requirementSchema } from '@barsati/domain';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
 import { linkContact } from '../functions/src/auth/contactLinks';
@@ -27,17 +27,24 @@ export async function backfillContactLinks(
   return linkCount;
 }
 
+function snapLocalities(requirementRef: DocumentReference): Promise<boolean> {
+  return requirementRef.firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(requirementRef);
+    if (!snapshot.exists) return false;
+    const { localities } = parseDocument(requirementSchema, snapshot);
+    const fields = buildLocalityFields(localities);
+    if (isDeepStrictEqual(fields.localities, localities)) return false;
+    transaction.update(requirementRef, fields);
+    return true;
+  });
+}
+
 /** Snaps the localities of each requirement to the public grid, and returns the count of changes. */
 export async function snapRequirementLocalities(firestore: Firestore): Promise<number> {
   let changeCount = 0;
-  for await (const page of readPages(firestore.collection('requirements'))) {
-    for (const snapshot of page) {
-      const { localities } = parseDocument(requirementSchema, snapshot);
-      const fields = buildLocalityFields(localities);
-      if (isDeepStrictEqual(fields.localities, localities)) continue;
-      await snapshot.ref.update(fields, { lastUpdateTime: snapshot.updateTime });
-      changeCount += 1;
-    }
+  for await (const page of readPages(firestore.collection('requirements').select())) {
+    const results = await Promise.all(page.map(({ ref }) => snapLocalities(ref)));
+    changeCount += results.filter(Boolean).length;
   }
   return changeCount;
 }

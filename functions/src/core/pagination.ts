@@ -1,5 +1,6 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 
 export const QUERY_PAGE_SIZE = 100;
 
@@ -8,13 +9,21 @@ export const QUERY_PAGE_SIZE = 100;
  * page, so memory use does not grow with the data.
  */
 export async function* readPages(query: Query): AsyncGenerator<QueryDocumentSnapshot[]> {
-  const snapshots: AsyncIterable<QueryDocumentSnapshot> = Readable.from(query.stream());
+  const stream = Readable.from(query.stream());
+  const snapshots: AsyncIterable<QueryDocumentSnapshot> = stream.iterator({
+    destroyOnReturn: false,
+  });
   let page: QueryDocumentSnapshot[] = [];
-  for await (const snapshot of snapshots) {
-    page.push(snapshot);
-    if (page.length < QUERY_PAGE_SIZE) continue;
-    yield page;
-    page = [];
+  try {
+    for await (const snapshot of snapshots) {
+      page.push(snapshot);
+      if (page.length < QUERY_PAGE_SIZE) continue;
+      yield page;
+      page = [];
+    }
+  } finally {
+    // The SDK cannot cancel the request, which would stay open after the caller throws.
+    await finished(stream.resume());
   }
   if (page.length > 0) yield page;
 }
