@@ -14,7 +14,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
+import { useForm, type FieldErrors } from 'react-hook-form';
 import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { DiscardChangesSheet } from '../../../components/DiscardChangesSheet';
@@ -54,7 +54,7 @@ export function RequirementForm({
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
-  const { control, handleSubmit, formState, getValues, setValue } = useForm({
+  const { control, handleSubmit, formState, getValues, setValue, subscribe } = useForm({
     resolver: zodResolver(
       requirementInputSchema.safeExtend({
         moveInDate: createAllowedDateSchema(defaultValues.moveInDate),
@@ -63,13 +63,16 @@ export function RequirementForm({
     mode: 'onTouched',
     defaultValues: restoredValues ?? defaultValues,
   });
-  const values = useWatch({ control });
   const hasChanges = (formState.isDirty || restoredValues !== undefined) && !isSuccess;
 
   const reportDraft = useEffectEvent(() => onDraftChange?.(hasChanges ? getValues() : null));
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: () => reportDraft() }),
+    [subscribe],
+  );
   useEffect(() => {
     reportDraft();
-  }, [values, hasChanges]);
+  }, [hasChanges]);
 
   // The date can have passed since it was stored. Only a touched field is validated again on change.
   const restoredDate = restoredValues?.moveInDate;
