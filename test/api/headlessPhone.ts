@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFakePhonePushService } from '../../dev/fakes/fakePhonePushService';
+import { baseApi } from '../../mobile/src/store/endpoints/baseApi';
 import { messageQueued, selectQueuedMessages } from '../../mobile/src/store/slices/messageQueue';
 import { selectUserId } from '../../mobile/src/store/slices/session';
 import { startStore } from '../../mobile/src/store/store';
@@ -57,9 +58,12 @@ export async function startHeadlessPhone(
     return waitForState((state) => selectUserId(state) === user.id);
   }
 
-  function kill() {
+  async function kill() {
     rootTask.cancel();
-    return closeAllBackends();
+    store.dispatch(baseApi.util.resetApiState());
+    await closeAllBackends();
+    // The store notifies its subscribers in the next frame, which must precede Jest's teardown.
+    await new Promise(requestAnimationFrame);
   }
 
   await launch();
