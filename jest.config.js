@@ -20,7 +20,7 @@ const transformIgnorePatterns = [
 function createTransform(platform) {
   const options = {
     configFile: require.resolve('./mobile/babel.config.js'),
-    caller: { name: 'metro', bundler: 'jest', platform },
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
   };
   return { '\\.[jt]sx?$': ['babel-jest', options] };
 }
@@ -59,13 +59,18 @@ function createAppProject(platform, testPatterns) {
 
 module.exports = {
   globalSetup: '<rootDir>/test/support/compileStyles.js',
+  testSequencer: '<rootDir>/test/support/projectSequencer.js',
   testTimeout: 90_000,
   // Tests spend much of their time waiting for the emulators, so two cores also get two workers.
   maxWorkers: Math.min(Math.max(2, availableParallelism() - 1), MAX_WORKER_COUNT),
   // A worker's heap grows with each app test file, and a large one is slow to collect and to exit.
   workerIdleMemoryLimit: '1GB',
   projects: [
-    createNodeProject('unit', ['{domain,mobile,functions,dev}/**/*.test.ts']),
+    {
+      ...createNodeProject('unit', ['{domain,mobile,functions,dev}/**/*.test.ts']),
+      // A lookup of a global is slow in Jest's sandbox, and the geocoder's loops make millions.
+      sandboxInjectedGlobals: ['Math'],
+    },
     {
       ...createNodeProject('server', ['test/{functions,rules}/**/*.test.ts']),
       setupFilesAfterEnv: ['<rootDir>/test/support/setupIndexCheck.ts'],
