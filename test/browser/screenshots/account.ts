@@ -56,6 +56,11 @@ test('sign-in on a bad connection', async ({ page, phone }) => {
   await page.unroute('**/requestCode');
 
   await phone.requestCode(emailAddress);
+  await phone.setOffline(true);
+  await phone.waitForText('Connect to check the code');
+  await phone.saveScreenshot('code-entry-offline');
+  await phone.setOffline(false);
+
   const failVerifications = await stallRequests(page, '**/verifyCode');
   await phone.enterText('6-digit code', readSentCode(emailAddress));
   await phone.saveScreenshot('code-entry-busy');
@@ -93,6 +98,12 @@ test('Me and Edit Profile', async ({ page, phone }) => {
 
   await phone.press('Go back');
   await phone.saveScreenshot('profile-edit-discard');
+
+  await phone.press('Keep editing');
+  await phone.setOffline(false);
+  await phone.press('Save');
+  await phone.waitForText('Profile saved');
+  await phone.saveScreenshot('profile-edit-success');
 });
 
 test('the profile photo, and a failed save of the profile', async ({ page, phone }) => {

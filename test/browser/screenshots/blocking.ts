@@ -36,9 +36,9 @@ test('the public profile and Block', async ({ page, phone }) => {
   await phone.press(/^Unblock/);
   await phone.waitForText('Unblock Kabir?');
   await phone.press('Unblock');
-  await phone.saveScreenshot('block-busy');
+  await phone.saveScreenshot('unblock-busy');
   await phone.waitForText("We couldn't reach Barsati");
-  await phone.saveScreenshot('block-error');
+  await phone.saveScreenshot('unblock-error');
 });
 
 test('Blocked users', async ({ phone }) => {
@@ -69,7 +69,9 @@ test('Blocked users', async ({ phone }) => {
 
   await phone.press(LONGEST_NAME);
   await phone.saveScreenshot('public-profile-longest');
-  await phone.press('Go back');
   await phone.setOffline(true);
+  await phone.waitForText('This may be out of date');
+  await phone.saveScreenshot('public-profile-offline');
+  await phone.press('Go back');
   await phone.saveScreenshot('blocked-offline');
 });

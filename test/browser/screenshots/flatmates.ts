@@ -16,6 +16,12 @@ const TOWNS_BY_PROJECT = {
   'dark-320': { name: 'Palakkad', lat: 10.777, lng: 76.654 },
 };
 
+async function openMyListings(phone: Phone) {
+  await phone.openTab('Me');
+  await phone.press(/^My Listings/);
+  await phone.waitForText('1 of 5 active');
+}
+
 async function openNearbySeekers(phone: Phone, listingOverrides: object) {
   await seedSeekers(CITY);
   const { name: city, ...coordinates } = CITY;
@@ -29,8 +35,7 @@ async function openNearbySeekers(phone: Phone, listingOverrides: object) {
     ...listingOverrides,
   });
   await phone.signIn(owner.email);
-  await phone.openTab('Me');
-  await phone.press(/^My Listings/);
+  await openMyListings(phone);
   await phone.press('People looking nearby');
 }
 
@@ -100,6 +105,10 @@ test('People looking nearby, and the invitation to add habits', async ({ phone }
   await openNearbySeekers(phone, { preferredGender: 'female' });
   await phone.waitForText('Ishita Sen');
   await phone.saveScreenshot('nearby-seekers');
+  await phone.setOffline(true);
+  await phone.waitForText('Showing people loaded earlier');
+  await phone.saveScreenshot('nearby-seekers-offline');
+  await phone.setOffline(false);
 
   await phone.press('Go back');
   await phone.press('Go back');
@@ -108,8 +117,17 @@ test('People looking nearby, and the invitation to add habits', async ({ phone }
   await phone.saveScreenshot('flatmates-invitation');
 });
 
-test('People looking nearby with no match', async ({ phone }) => {
+test('People looking nearby with no match, and with no reply', async ({ page, phone }) => {
   await openNearbySeekers(phone, { rent: 45_000 });
   await phone.waitForText('Nobody fits');
   await phone.saveScreenshot('nearby-seekers-empty');
+
+  // The reload clears the cached search result.
+  await page.reload();
+  await openMyListings(phone);
+  await stallRequests(page, '**/Listen/**');
+  await phone.press('People looking nearby');
+  await phone.saveScreenshot('nearby-seekers-loading');
+  await phone.waitForText("We couldn't load this");
+  await phone.saveScreenshot('nearby-seekers-error');
 });

@@ -49,7 +49,7 @@ test('Listings, locality search and filters', async ({ page, phone }) => {
   await phone.saveScreenshot('listings-error');
 });
 
-test('a card with the longest text and a broken photo', async ({ phone }) => {
+test('the longest card text, the longest name and a broken photo', async ({ phone }) => {
   await seedListing(admin, {
     id: buildStableId('longest card'),
     title: 'बालकनी और बड़ी छत वाला हवादार कमरा '.repeat(3).slice(0, MAX_TITLE_LENGTH),
@@ -66,4 +66,18 @@ test('a card with the longest text and a broken photo', async ({ phone }) => {
   await phone.signInAsNewUser({ name: 'Venkatanarasimharajuvaripeta Subramaniam', city: 'Shimla' });
   await phone.waitForText('Photo unavailable');
   await phone.saveScreenshot('listings-longest-text');
+
+  await phone.press(/^बालकनी/, 'link');
+  await phone.waitForText('Where it is');
+  await phone.waitForText('Photo unavailable');
+  await phone.saveScreenshot('detail-broken-photo');
+  await phone.press('Open photo 1 of 1');
+  await phone.waitForText('Photo unavailable');
+  await phone.saveScreenshot('detail-photo-viewer-broken');
+  await phone.press('Close');
+  await phone.press('Go back');
+
+  await phone.openTab('Me');
+  await phone.waitForText('0 of 5');
+  await phone.saveScreenshot('me-longest-name');
 });

@@ -1,4 +1,4 @@
-import { DAY_MS, MAX_TITLE_LENGTH } from '@barsati/domain';
+import { DAY_MS, MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '@barsati/domain';
 
 import { seedListing, seedUser } from '../../../dev/factories/documents';
 import { seedPhotos } from '../../../dev/factories/photos';
@@ -23,6 +23,9 @@ const LONGEST_TITLE =
     0,
     MAX_TITLE_LENGTH,
   );
+const LONGEST_DESCRIPTION = 'East-facing room with a wardrobe and a desk. शांत इलाका। '
+  .repeat(40)
+  .slice(0, MAX_DESCRIPTION_LENGTH);
 
 /** The ids are fixed, so that each run replaces the listings of the previous one. */
 async function seedOwnListings(ownerId: string, listings: object[]) {
@@ -108,6 +111,8 @@ test('the wizard', async ({ page, phone }) => {
   await choosePhotos(phone, ['bedroom-1', 'living-1', 'kitchen-1', 'study-2']);
   await waitForPhotoCount(phone, 4);
   await phone.enterText('Title', LONGEST_TITLE);
+  await phone.enterText('Description (optional)', LONGEST_DESCRIPTION);
+  await phone.scrollToText('Description (optional)');
   await phone.saveScreenshot('post-4-longest-text');
   await phone.press('Photo 3');
   await phone.saveScreenshot('post-4-photo-menu');
@@ -177,6 +182,35 @@ test('My Listings in each status', async ({ phone }) => {
   await phone.press('Mark filled');
   await phone.waitForText('0 of 5 active');
   await phone.saveScreenshot('my-listings-filled');
+});
+
+test('saving an edited listing', async ({ page, phone }) => {
+  const owner = await seedUser(admin, { city: CITY });
+  await seedOwnListings(owner.id, [{}]);
+  await phone.signIn(owner.email);
+  await phone.openTab('Me');
+  await phone.press('My Listings');
+  await phone.press('Edit');
+  for (const stepNumber of [2, 3, 4]) await advanceToStep(phone, stepNumber);
+  await phone.saveScreenshot('edit-listing-4');
+
+  await phone.enterText('Title', 'Bright room near the market');
+  await phone.setOffline(true);
+  await phone.waitForText('Connect to save your changes');
+  await phone.saveScreenshot('edit-listing-offline');
+  await phone.setOffline(false);
+
+  const failRequests = await stallRequests(page, '**/updateListing');
+  await phone.press('Save changes');
+  await phone.saveScreenshot('edit-listing-busy');
+  failRequests();
+  await phone.waitForText("We couldn't reach Barsati");
+  await phone.saveScreenshot('edit-listing-failed');
+  await page.unroute('**/updateListing');
+
+  await phone.press('Save changes');
+  await phone.waitForText('Changes saved');
+  await phone.saveScreenshot('edit-listing-success');
 });
 
 test('a render error in the wizard', async ({ page, phone }) => {

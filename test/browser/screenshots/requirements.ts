@@ -100,12 +100,22 @@ test('My Requirements', async ({ phone }) => {
   await phone.scrollToText('This post is hidden');
   await phone.saveScreenshot('my-requirements-hidden');
   await phone.press(/^Looking for a flat/, 'link');
+  await phone.press(/^Posted by/, 'link');
+  await phone.waitForText('Edit Profile');
+  await phone.saveScreenshot('public-profile-own');
+  await phone.press('Go back');
   await phone.press('Edit');
   await phone.saveScreenshot('edit-requirement');
   await phone.press('Go back');
   await phone.press('Close requirement');
   await phone.waitForText('Undo');
   await phone.saveScreenshot('requirement-own-closed');
+
+  await phone.press('Go back');
+  await phone.getText('Requirement closed').waitFor({ state: 'hidden' });
+  await phone.scrollToText('Looking for a flat');
+  await phone.scrollToText('Reopen');
+  await phone.saveScreenshot('my-requirements-closed');
 });
 
 test('My Requirements with no reply', async ({ page, phone }) => {

@@ -108,6 +108,12 @@ test('a scam warning and Report', async ({ page, phone }) => {
   await phone.saveScreenshot('report-error');
   await phone.setOffline(true);
   await phone.saveScreenshot('report-offline');
+  await phone.setOffline(false);
+
+  await page.unroute('**/createReport');
+  await phone.press('Send report');
+  await phone.waitForText('Report sent');
+  await phone.saveScreenshot('report-success');
 });
 
 test('Moderation of a user report', async ({ page, phone }) => {
@@ -116,6 +122,12 @@ test('Moderation of a user report', async ({ page, phone }) => {
   await phone.setOffline(true);
   await phone.saveScreenshot('moderation-offline');
   await phone.setOffline(false);
+
+  await phone.press('Suspend user');
+  await phone.waitForText('Suspend this user?');
+  await phone.saveScreenshot('moderation-suspend-confirmation');
+  await phone.press('Cancel');
+  await phone.getText('Suspend this user?').waitFor({ state: 'hidden' });
 
   await phone.press('Hide post');
   await phone.saveScreenshot('moderation-confirmation');
@@ -164,7 +176,7 @@ test('Moderation and an uncached listing with no reply', async ({ page, phone })
   await phone.saveScreenshot('moderation-error');
 });
 
-test('an empty Moderation queue', async ({ page, phone }) => {
+test('an empty Moderation queue, and the moderator row', async ({ page, phone }) => {
   await openModeration(phone);
   // Other scenarios share the queue, so this page asks for a source that no report has.
   await page.route('**/Listen/**', (route) =>
@@ -173,4 +185,8 @@ test('an empty Moderation queue', async ({ page, phone }) => {
   await phone.press('Automatic flags', 'radio');
   await phone.waitForText('All clear');
   await phone.saveScreenshot('moderation-empty');
+
+  await phone.press('Go back');
+  await phone.waitForText('0 of 5');
+  await phone.saveScreenshot('me-moderator');
 });

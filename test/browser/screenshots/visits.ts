@@ -20,10 +20,11 @@ async function openChats(phone: Phone, visit = null) {
   });
   await phone.signIn(user.email);
   await phone.openTab('Chats');
+  return user;
 }
 
 test('proposing a visit', async ({ page, phone }) => {
-  await openChats(phone);
+  const user = await openChats(phone);
   await phone.press(/^Rohan Verma/);
   await phone.press('Plan a visit');
   await phone.press('Propose visit');
@@ -36,6 +37,10 @@ test('proposing a visit', async ({ page, phone }) => {
     await phone.press('Done');
   }
   await phone.saveScreenshot('visit-form');
+  await phone.setOffline(true);
+  await phone.waitForText('Connect to plan a visit');
+  await phone.saveScreenshot('visit-form-offline');
+  await phone.setOffline(false);
 
   const failRequests = await stallRequests(page, '**/proposeVisit');
   await phone.press('Propose visit');
@@ -49,6 +54,14 @@ test('proposing a visit', async ({ page, phone }) => {
   await page.getByText('Proposed', { exact: true }).waitFor();
   await page.getByText("Once it's confirmed").waitFor({ state: 'hidden' });
   await phone.saveScreenshot('visit-sent');
+
+  const conversations = await admin.firestore
+    .collection('conversations')
+    .where('visit.proposerId', '==', user.id)
+    .get();
+  await conversations.docs[0].ref.update({ 'visit.status': 'declined' });
+  await phone.waitForText(/^Declined$/);
+  await phone.saveScreenshot('visit-declined');
 });
 
 test('accepting and cancelling a visit', async ({ page, phone }) => {
