@@ -31,7 +31,7 @@ export async function createReport(
       });
     } else {
       const report = parseDocument(reportSchema, existingReport);
-      transaction.update(existingReport.ref, mergeReport(report, input, evidence.messages));
+      transaction.update(existingReport.ref, mergeReport(report, input, evidence));
     }
   });
 }

@@ -1,8 +1,11 @@
 import { MAX_NOTE_LENGTH, type CallableInput, type Message, type Report } from '@barsati/domain';
 
 type ReportDetails = Pick<Report, 'reason' | 'note'>;
+type Evidence = Report['evidence'];
 
 export const MAX_EVIDENCE_MESSAGES = 100;
+/** With the messages, this keeps a report under Firestore's limit of 1 MiB. */
+export const MAX_EVIDENCE_TEXT_LENGTH = 50_000;
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
 /** Oldest first. Beyond `MAX_EVIDENCE_MESSAGES`, keeps `newMessages` and the oldest stored ones. */
@@ -16,6 +19,16 @@ function mergeMessages(storedMessages: Message[], newMessages: Message[]): Messa
     ...otherMessages.slice(0, MAX_EVIDENCE_MESSAGES - newMessages.length),
     ...newMessages,
   ].sort((first, second) => first.createdAt - second.createdAt);
+}
+
+/** Appends the target's text when it has been edited since the stored copy. */
+function mergeText(stored: Evidence, { title, text }: Evidence): string {
+  const revision = `\n\nEdited to:\n${title}\n${text}`;
+  const isKnown =
+    (stored.title === title && stored.text === text) || stored.text.includes(revision);
+  if (isKnown || stored.text.length + revision.length > MAX_EVIDENCE_TEXT_LENGTH)
+    return stored.text;
+  return stored.text + revision;
 }
 
 function formatEarlierDetails({ reason, note }: ReportDetails): string {
@@ -39,14 +52,15 @@ function mergeDetails(stored: ReportDetails, input: ReportDetails): ReportDetail
 export function mergeReport(
   report: Report,
   input: CallableInput<'createReport'>,
-  newMessages: Message[],
+  evidence: Evidence,
 ): Partial<Report> {
   return {
     ...mergeDetails(report, input),
     conversationId: report.conversationId ?? input.conversationId,
     evidence: {
       ...report.evidence,
-      messages: mergeMessages(report.evidence.messages, newMessages),
+      text: mergeText(report.evidence, evidence),
+      messages: mergeMessages(report.evidence.messages, evidence.messages),
     },
   };
 }
