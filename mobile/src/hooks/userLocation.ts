@@ -33,8 +33,9 @@ interface UserLocation {
 export function useUserLocation(): UserLocation {
   const showToast = useToast();
   const { center } = useCurrentSearch();
-  const { setCenter } = useSearchActions();
-  const hasChosenCenter = useAppSelector(selectSearchCriteria).center !== null;
+  const { setCenter, setRadiusKm } = useSearchActions();
+  const criteria = useAppSelector(selectSearchCriteria);
+  const hasChosenCenter = criteria.center !== null;
   const { data: isDenied = false } = useIsLocationDeniedQuery();
   const [locateUser, { isLoading, data: lastResult }] = useLocateUserMutation();
   const [centerAtFailure, setCenterAtFailure] = useState<Locality>();
@@ -63,8 +64,13 @@ export function useUserLocation(): UserLocation {
     const { data: result } = await locateUser();
     // A centre that the user chose during the request takes precedence over the position.
     if (latestCenterRef.current !== centerAtRequest) return;
-    if (result !== undefined && 'locality' in result) setCenter(result.locality);
-    else reportFailure(result?.failure ?? 'timed_out');
+    if (result !== undefined && 'locality' in result) {
+      setCenter(result.locality);
+      // A position far from any locality takes its town's name, which would reset the radius.
+      setRadiusKm(criteria.radiusKm);
+    } else {
+      reportFailure(result?.failure ?? 'timed_out');
+    }
   }
 
   return {
