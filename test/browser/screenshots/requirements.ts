@@ -114,7 +114,7 @@ test('My Requirements', async ({ phone }) => {
   await phone.press('Go back');
   await phone.getText('Requirement closed').waitFor({ state: 'hidden' });
   await phone.scrollToText('Looking for a flat');
-  await phone.scrollToText('Reopen');
+  await phone.scrollToText(/^Closed$/);
   await phone.saveScreenshot('my-requirements-closed');
 });
 
