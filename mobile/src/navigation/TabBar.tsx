@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { CountBadge, Gradient, Icon, PressableArea, Text, type IconName } from '../components/ui';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '../components/ui/useTabBarInset';
+import { useToastClearance } from '../components/ui/useToastClearance';
 
 const TAB_ICONS: Record<string, { active: IconName; inactive: IconName }> = {
   Listings: { active: 'home', inactive: 'home-outline' },
@@ -72,6 +73,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const bottom = useTabBarOffset();
+  useToastClearance(bottom + TAB_BAR_HEIGHT);
 
   function selectTab(route: { key: string; name: string }, isActive: boolean): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });

@@ -92,7 +92,7 @@ test('opens from the stored search pages after a start with no network', async (
   await pressCard();
 
   expect(screen.getByText("What you'll pay")).toBeOnTheScreen();
-  expect(screen.getByText('These details may have changed')).toBeOnTheScreen();
+  expect(screen.getByText('These details may have changed.')).toBeOnTheScreen();
 });
 
 test.each([
@@ -113,7 +113,7 @@ test('replaces the listing when the viewer blocks its poster', async () => {
 
   await seedBlock(admin, { blockerId: user.id, blockedId: listing.ownerId });
 
-  expect(await screen.findByText('You blocked this poster')).toBeOnTheScreen();
+  expect(await screen.findByText('You blocked this person')).toBeOnTheScreen();
 });
 
 test('does not reveal that the poster blocked the viewer', async () => {

@@ -244,5 +244,5 @@ test('offline, the stored listings have pins under the Offline banner', async ()
   await openMap();
 
   expect(await findPin(/The room/)).toBeOnTheScreen();
-  expect(screen.getByText('Showing places loaded earlier')).toBeOnTheScreen();
+  expect(screen.getByText('Showing places loaded earlier.')).toBeOnTheScreen();
 });

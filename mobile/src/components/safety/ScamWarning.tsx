@@ -8,7 +8,7 @@ const HELPLINE_NUMBER = '1930';
 
 const SIGNAL_ADVICE: Record<ScamSignal, string> = {
   advance_payment: "Don't pay a token, deposit or visit fee until you have seen the place.",
-  qr_code: 'Scanning a QR code sends money. You never need one to receive it.',
+  qr_code: 'Scanning a QR code sends money. You never need to scan one to receive money.',
   code_request: 'Keep every OTP and PIN to yourself. No owner or flatmate needs one.',
   absent_owner: "Be careful when an owner is away and can't show the place. It's a common trick.",
 };

@@ -72,7 +72,7 @@ function LocalitySearch({ cityName, onSelect, onClose }: LocalitySheetProps): Re
       />
       {query === '' && recentLocalities.length > 0 && (
         <View>
-          <Text role="heading" variant="captionStrong" color="muted">
+          <Text role="heading" variant="captionStrong" color="muted" className="mb-1">
             Recent searches
           </Text>
           {recentLocalities.map((locality) => renderRow(locality, 'time-outline'))}
@@ -80,7 +80,7 @@ function LocalitySearch({ cityName, onSelect, onClose }: LocalitySheetProps): Re
       )}
       <View>
         {query === '' && (
-          <Text role="heading" variant="captionStrong" color="muted">
+          <Text role="heading" variant="captionStrong" color="muted" className="mb-1">
             In {cityName}
           </Text>
         )}

@@ -13,11 +13,15 @@ interface DetailRowProps {
 export function DetailRow({ label, value, isTotal = false }: DetailRowProps): ReactElement {
   const dividerClass = isTotal ? 'border-t pt-2' : '';
   return (
-    <View accessible className={`flex-row flex-wrap gap-x-4 border-border ${dividerClass}`}>
-      <Text variant={isTotal ? 'label' : 'body'} color={isTotal ? 'foreground' : 'muted'}>
+    <View accessible className={`flex-row gap-x-4 border-border ${dividerClass}`}>
+      <Text
+        variant={isTotal ? 'label' : 'body'}
+        color={isTotal ? 'foreground' : 'muted'}
+        className="flex-1"
+      >
         {label}
       </Text>
-      <Text variant="label" className="shrink grow text-right">
+      <Text variant="label" className="max-w-[62%] text-right">
         {value}
       </Text>
     </View>

@@ -1,9 +1,8 @@
-import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ToastContext } from './toastContext';
-import { useIsScreenFocused } from './useIsScreenFocused';
+import { useToastClearance } from './useToastClearance';
 
 interface FooterProps {
   children: ReactNode;
@@ -13,13 +12,8 @@ interface FooterProps {
 /** The action bar of a Screen or Sheet. Toasts appear above it. */
 export function Footer({ children, onHeightChange }: FooterProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const toastController = useContext(ToastContext);
-  const isFocused = useIsScreenFocused();
   const [height, setHeight] = useState(0);
-
-  useEffect(() => {
-    if (isFocused && height > 0) return toastController?.registerFooter(height);
-  }, [toastController, isFocused, height]);
+  useToastClearance(height);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setHeight(layout.height);

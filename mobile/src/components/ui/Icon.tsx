@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useThemeColors, type ColorToken } from '../../theme';
 
@@ -12,7 +12,11 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control or the adjacent text carries the label. */
-export function Icon({ name, color = 'foreground', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = 'foreground',
+  size = 20,
+}: IconProps): ReactElement {
   const colors = useThemeColors();
   return <Ionicons aria-hidden name={name} color={colors[color]} size={size} />;
-}
+});

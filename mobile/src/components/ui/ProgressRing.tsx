@@ -58,6 +58,7 @@ export function ProgressRing({ percent, size = 56 }: ProgressRingProps): ReactEl
       </View>
       <Text
         variant={size > 60 ? 'heading' : 'captionStrong'}
+        className={percent === 100 ? 'tracking-[-0.6px]' : ''}
         maxFontSizeMultiplier={1.15}
       >{`${percent}%`}</Text>
     </View>

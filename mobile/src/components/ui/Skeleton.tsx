@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -7,7 +7,7 @@ import { useThemeColors } from '../../theme';
 const PULSE_DURATION_MS = 1600;
 
 /** `className` sets the size and radius, such as `h-4 w-32 rounded-full`. */
-export function Skeleton({ className }: { className: string }): ReactElement {
+export const Skeleton = memo(function Skeleton({ className }: { className: string }): ReactElement {
   const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
   const [phase] = useState(() => new Animated.Value(0));
@@ -29,4 +29,4 @@ export function Skeleton({ className }: { className: string }): ReactElement {
       />
     </View>
   );
-}
+});

@@ -36,7 +36,9 @@ export function SwitchRow({
       >
         {icon && <IconTile icon={icon} />}
         <View className="flex-1">
-          <Text variant="label">{label}</Text>
+          <Text variant="label" color={isDisabled ? 'muted' : 'foreground'}>
+            {label}
+          </Text>
           {description !== undefined && (
             <Text variant="caption" color="muted">
               {description}
@@ -53,7 +55,10 @@ export function SwitchRow({
         disabled={isDisabled}
         hitSlop={8}
         thumbColor={colors.thumb}
-        trackColor={{ false: colors.outline, true: colors['gradient-start'] }}
+        trackColor={{
+          false: colors.outline,
+          true: colors[isDisabled ? 'outline' : 'gradient-start'],
+        }}
         ios_backgroundColor={colors.outline}
       />
     </View>

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Toast } from './Toast';
 import { ToastContext, type ToastController, type ToastOptions } from './toastContext';
-import { useTabBarInset } from './useTabBarInset';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 7000;
@@ -13,7 +13,8 @@ const FOOTER_MARGIN = 12;
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [footers, setFooters] = useState<{ height: number }[]>([]);
-  const bottom = Math.max(useTabBarInset(), ...footers.map(({ height }) => height + FOOTER_MARGIN));
+  const bottom =
+    Math.max(useSafeAreaInsets().bottom, ...footers.map(({ height }) => height)) + FOOTER_MARGIN;
 
   const controller = useMemo<ToastController>(
     () => ({

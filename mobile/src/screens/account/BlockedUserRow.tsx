@@ -37,7 +37,7 @@ export function BlockedUserRow({ userId, onUnblock }: BlockedUserRowProps): Reac
       >
         <UserAvatar profile={profile} />
         <View className="flex-1">
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={1}>
             {displayName}
           </Text>
         </View>

@@ -42,7 +42,7 @@ export function DeleteAccountScreen(): ReactElement {
       <ConfirmationSheet
         isOpen={isConfirming}
         title="Delete your account?"
-        message="Your profile, posts, photos, chats and saved places will be gone for good."
+        message="Your profile, posts, photos, sent messages and saved places will be gone for good."
         confirmLabel="Delete for good"
         cancelLabel="Keep my account"
         isBusy={isDeleting}

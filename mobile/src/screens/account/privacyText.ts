@@ -118,7 +118,7 @@ export const DELETION_SECTIONS: InfoSection[] = [
       {
         icon: 'phone-portrait-outline',
         label: 'This phone is signed out',
-        description: 'Its draft, unsent messages and stored chats are cleared.',
+        description: 'Your drafts, unsent messages and stored chats are cleared from it.',
       },
     ],
   },

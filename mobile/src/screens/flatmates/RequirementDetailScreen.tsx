@@ -50,7 +50,7 @@ export function RequirementDetailScreen({ route }: ScreenProps<'RequirementDetai
     >
       <StaleContentBanner
         query={detail}
-        offlineMessage={isOwn ? 'Connect to make changes' : 'These details may have changed'}
+        offlineMessage={isOwn ? 'Connect to make changes.' : 'These details may have changed.'}
       />
       <RequirementSections requirement={requirement} isOwn={isOwn} onReport={openReport} />
       <ReportSheet

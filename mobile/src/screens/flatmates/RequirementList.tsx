@@ -68,7 +68,7 @@ export function RequirementList({
           {requirements !== undefined && (
             <StaleContentBanner
               query={results}
-              offlineMessage="Showing people loaded earlier"
+              offlineMessage="Showing people loaded earlier."
               className="mb-3"
             />
           )}

@@ -28,8 +28,8 @@ const SEARCH_BAR_OFFSET = 68;
 function describeCachedResults(fetchedAt: number): string {
   const fetchDate = getCalendarDate(fetchedAt);
   return fetchDate === getCalendarDate(Date.now())
-    ? `Showing places saved at ${formatTime(fetchedAt)}`
-    : `Showing places saved on ${formatShortDate(fetchDate)}`;
+    ? `Showing places saved at ${formatTime(fetchedAt)}.`
+    : `Showing places saved on ${formatShortDate(fetchDate)}.`;
 }
 
 export function ListingsScreen(): ReactElement {

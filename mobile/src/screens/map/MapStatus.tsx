@@ -19,7 +19,7 @@ export function MapStatus({ results }: { results: MapResults }): ReactElement | 
 
   if (isOffline || error !== undefined) {
     const offlineMessage =
-      listings.length > 0 ? 'Showing places loaded earlier' : 'Connect to see places here';
+      listings.length > 0 ? 'Showing places loaded earlier.' : 'Connect to see places here.';
     return <StaleContentBanner query={results} offlineMessage={offlineMessage} />;
   }
   if (isFetching) return <StatusPill text="Finding places" isBusy />;

@@ -43,18 +43,21 @@ export function Composer({ conversationId, onSend, onPlanVisit }: ComposerProps)
         {onPlanVisit && (
           <IconButton icon="calendar-outline" label="Plan a visit" onPress={onPlanVisit} />
         )}
-        <TextInput
-          aria-label="Message"
-          placeholder="Message"
-          multiline
-          value={text}
-          onChangeText={setText}
-          autoComplete="off"
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.primary}
-          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] bg-fill px-4 py-[11px] font-regular text-body text-foreground"
-          style={styles.input}
-        />
+        <View className="min-w-0 flex-1 rounded-[22px] bg-fill py-1.5">
+          <TextInput
+            aria-label="Message"
+            placeholder="Message"
+            multiline
+            value={text}
+            onChangeText={setText}
+            autoComplete="off"
+            placeholderTextColor={colors.muted}
+            cursorColor={colors.primary}
+            className="max-h-[120px] min-h-8 px-4 py-[5px] font-regular text-body text-foreground"
+            hitSlop={6}
+            style={styles.input}
+          />
+        </View>
         <IconButton
           icon="arrow-up"
           label="Send"

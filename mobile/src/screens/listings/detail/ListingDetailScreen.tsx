@@ -33,7 +33,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
     >
       <StaleContentBanner
         query={detail}
-        offlineMessage={isOwn ? 'Connect to make changes' : 'These details may have changed'}
+        offlineMessage={isOwn ? 'Connect to make changes.' : 'These details may have changed.'}
       />
       <ListingSections listing={listing} isOwn={isOwn} />
     </ListingLayout>

@@ -15,7 +15,7 @@ export function ListingFallback({ detail }: { detail: ListingDetail }): ReactEle
     return (
       <EmptyState
         illustration="safety"
-        title="You blocked this poster"
+        title="You blocked this person"
         message="Unblock them to see their listings again."
       >
         <Button label="Blocked users" onPress={() => navigation.navigate('BlockedUsers')} />

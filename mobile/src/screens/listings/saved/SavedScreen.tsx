@@ -65,7 +65,7 @@ export function SavedScreen(): ReactElement {
       {(items !== undefined || savedSearches.length > 0) && (
         <StaleContentBanner
           query={{ error: savedListings.error ?? searchesQuery.error, refetch: refetchAll }}
-          offlineMessage="Some saved items may be missing"
+          offlineMessage="Some saved items may be missing."
         />
       )}
       {savedSearches.length > 0 && (

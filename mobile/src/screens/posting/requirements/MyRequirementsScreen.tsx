@@ -74,7 +74,7 @@ export function MyRequirementsScreen({ navigation }: ScreenProps<'MyRequirements
     <Screen header={header} className="pt-2">
       <StaleContentBanner
         query={query}
-        offlineMessage="Connect to make changes"
+        offlineMessage="Connect to make changes."
         className="mx-4 mb-2"
       />
       <FlashList

@@ -20,7 +20,7 @@ import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { DiscardChangesSheet } from '../../../components/DiscardChangesSheet';
 import { FailureBanner } from '../../../components/states/FailureBanner';
 import { OfflineBanner } from '../../../components/states/OfflineBanner';
-import { Banner, Button, Screen } from '../../../components/ui';
+import { Banner, Button, FieldError, Screen } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/device';
 import { useSaveSuccess } from '../../../hooks/saveSuccess';
 import { hasFailureReason, type QueryError } from '../../../text/failureMessages';
@@ -64,6 +64,7 @@ export function RequirementForm({
     defaultValues: restoredValues ?? defaultValues,
   });
   const hasChanges = (formState.isDirty || restoredValues !== undefined) && !isSuccess;
+  const isRejected = formState.isSubmitted && Object.keys(formState.errors).length > 0;
 
   const reportDraft = useEffectEvent(() => onDraftChange?.(hasChanges ? getValues() : null));
   useEffect(
@@ -101,6 +102,7 @@ export function RequirementForm({
           action={hasFailureReason(error, 'requirement_limit_reached') ? manageAction : undefined}
         />
       )}
+      {isRejected && <FieldError message="Check the fields marked above." />}
       <Button
         label={submitLabel}
         isBusy={isLoading}

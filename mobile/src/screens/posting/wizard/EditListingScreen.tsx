@@ -46,7 +46,7 @@ function EditWizard({ listing, location }: EditWizardProps): ReactElement {
         submission={submission}
         headerStatus={
           <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4} className="text-right">
-            Edit listing
+            Edit Listing
           </Text>
         }
         submitLabel="Save changes"
@@ -66,7 +66,7 @@ export function EditListingScreen({ navigation, route }: ScreenProps<'EditListin
   return (
     <Screen
       background="surface"
-      header={<ScreenHeader title="Edit listing" backVariant="close" />}
+      header={<ScreenHeader title="Edit Listing" backVariant="close" />}
       isScrollable
     >
       {data === undefined && (

@@ -47,7 +47,7 @@ export function PhotoTile({
             <View className="absolute inset-0 items-center justify-center gap-1 bg-danger-scrim px-1 pt-3">
               <Icon name={canRetry ? 'refresh' : 'alert-circle-outline'} color="on-photo" />
               <Text
-                variant="tag"
+                variant="micro"
                 color="on-photo"
                 maxFontSizeMultiplier={1.2}
                 className="max-w-[92px] text-center"
