@@ -1,4 +1,4 @@
-import { getConversationId, getProfilePath } from '@barsati/domain';
+import { getBlockPath, getConversationId, getProfilePath } from '@barsati/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
@@ -6,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { seedBlock, seedConversation, seedListing, seedUser } from '../../dev/factories/documents';
 import { buildListing } from '../../dev/factories/values';
 import { RequestError } from '../../mobile/src/api/failure';
+import * as messageDenial from '../../mobile/src/api/messageDenial';
 import { MESSAGE_PAGE_SIZE } from '../../mobile/src/api/messages';
 import { chatEndpoints } from '../../mobile/src/store/endpoints/chat';
 import { selectQueuedMessages } from '../../mobile/src/store/slices/messageQueue';
@@ -180,4 +181,37 @@ test('after more than a page arrives while offline, paging yields each message, 
 
   expect(getBodies()).toEqual([...earlyBodies, ...lateBodies]);
   expect(getThread().olderCursor).toBeNull();
+});
+
+describe('a denial with no visible cause', () => {
+  let seeker, owner, conversationId;
+
+  beforeEach(async () => {
+    seeker = await seedUser(server);
+    ({ owner, conversationId } = await seedChat(seeker));
+  });
+
+  const sendMessage = (body) =>
+    connectToServerAs(server, seeker).messages.sendMessage(conversationId, {
+      id: randomUUID(),
+      senderId: seeker.id,
+      body,
+    });
+
+  test('is followed by another attempt', async () => {
+    await seedBlock(server, owner.id, seeker.id);
+    const { fetchDenialReason } = messageDenial;
+    jest.spyOn(messageDenial, 'fetchDenialReason').mockImplementationOnce(async (...parameters) => {
+      await server.firestore.doc(getBlockPath(owner.id, seeker.id)).delete();
+      return fetchDenialReason(...parameters);
+    });
+
+    await sendMessage('Hello');
+
+    expect(await readMessageBodies(server, conversationId)).toEqual(['Hello']);
+  });
+
+  test('is reported when it persists', async () => {
+    await expect(sendMessage('')).rejects.toMatchObject({ failure: { reason: 'unknown' } });
+  });
 });

@@ -28,6 +28,7 @@ import { fetchDocument, fetchSnapshots, watchQuery, type Subscription } from './
 import { applyTimeout } from './timeout';
 
 export const MESSAGE_PAGE_SIZE = 30;
+const MAX_SEND_ATTEMPTS = 3;
 
 export interface MessageCursor {
   seconds: number;
@@ -76,6 +77,29 @@ export function createMessagesApi({ firestore }: FirebaseClients): MessagesApi {
     );
   }
 
+  async function sendMessage(
+    conversationId: string,
+    message: Omit<Message, 'createdAt'>,
+    attemptNumber: number = 1,
+  ): Promise<void> {
+    const { id, senderId, body } = message;
+    const reference = doc(firestore, getMessagesPath(conversationId), id);
+    try {
+      await applyTimeout(
+        setDoc(reference, { senderId, body, clientId: id, createdAt: serverTimestamp() }),
+      );
+    } catch (error) {
+      if (toFailure(error).reason !== 'not_allowed') throw error;
+      // The SDK replays an unacknowledged create, which the rules then deny as an update.
+      if ((await fetchDocument(reference, messageSchema)) !== null) return;
+      const reason = await fetchDenialReason(firestore, conversationId, senderId);
+      // A denial has no visible cause when a lookup of the rules failed, or a block was just removed.
+      if (reason === 'unknown' && attemptNumber < MAX_SEND_ATTEMPTS)
+        return sendMessage(conversationId, message, attemptNumber + 1);
+      throw new RequestError({ reason }, `The rules denied the creation of ${reference.path}`);
+    }
+  }
+
   return {
     watchLatestMessages: (conversationId) =>
       watchQuery(buildPageQuery(conversationId), toMessagePage),
@@ -85,19 +109,6 @@ export function createMessagesApi({ firestore }: FirebaseClients): MessagesApi {
         await fetchSnapshots(query(buildPageQuery(conversationId), afterCursor)),
       );
     },
-    async sendMessage(conversationId, { id, senderId, body }) {
-      const reference = doc(firestore, getMessagesPath(conversationId), id);
-      try {
-        await applyTimeout(
-          setDoc(reference, { senderId, body, clientId: id, createdAt: serverTimestamp() }),
-        );
-      } catch (error) {
-        if (toFailure(error).reason !== 'not_allowed') throw error;
-        // The SDK replays an unacknowledged create, which the rules then deny as an update.
-        if ((await fetchDocument(reference, messageSchema)) !== null) return;
-        const reason = await fetchDenialReason(firestore, conversationId, senderId);
-        throw new RequestError({ reason }, `The rules denied the creation of ${reference.path}`);
-      }
-    },
+    sendMessage,
   };
 }
