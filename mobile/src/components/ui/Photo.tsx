@@ -9,14 +9,14 @@ import { Text } from './Text';
 const FADE_DURATION_MS = 180;
 const MIN_CAPTION_WIDTH = 160;
 
-function BrokenPhoto(): ReactElement {
+function BrokenPhoto({ className }: { className: string }): ReactElement {
   const [width, setWidth] = useState(0);
   return (
     <View
       accessible
       role="img"
       aria-label="Photo unavailable"
-      className="absolute inset-0 items-center justify-center gap-1 bg-fill"
+      className={`items-center justify-center gap-1 bg-fill ${className}`}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <Icon name="image-outline" color="outline" size={26} />
@@ -76,7 +76,9 @@ export function Photo({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <BrokenPhoto />
+        <BrokenPhoto
+          className={contentFit === 'cover' ? 'absolute inset-0' : 'my-auto aspect-[4/3] w-full'}
+        />
       )}
       {children}
     </View>
