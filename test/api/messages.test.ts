@@ -199,7 +199,7 @@ describe('a denial with no visible cause', () => {
     });
 
   test('is followed by another attempt', async () => {
-    await seedBlock(server, owner.id, seeker.id);
+    await seedBlock(server, { blockerId: owner.id, blockedId: seeker.id });
     const { fetchDenialReason } = messageDenial;
     jest.spyOn(messageDenial, 'fetchDenialReason').mockImplementationOnce(async (...parameters) => {
       await server.firestore.doc(getBlockPath(owner.id, seeker.id)).delete();
