@@ -1,69 +1,21 @@
-import { DAY_MS, getCalendarDate, MAX_ACTIVE_REQUIREMENTS, snapToGrid } from '@barsati/domain';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DAY_MS, getCalendarDate, snapToGrid } from '@barsati/domain';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { seedUser } from '../../../dev/factories/documents';
-import { admin } from '../../support/admin';
 import { dropNextResponse } from '../../support/dropNextResponse';
-import {
-  enterText,
-  openMeRow,
-  openTab,
-  pressButton,
-  pressLink,
-  pressRadio,
-} from '../../support/interactions';
+import { enterText, openTab, pressButton, pressLink, pressRadio } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
 import { mockMapCamera, openMap } from '../map/mapControls';
+import {
+  ACTIVE_REQUIREMENTS_AT_LIMIT,
+  chooseMoveInDate,
+  fillRequiredFields,
+  LIMIT_MESSAGE,
+  openForm,
+  openMyRequirements,
+  readRequirements,
+} from './requirementFixtures';
 
 const app = setUpTestApp();
-const LIMIT_MESSAGE = /at most 3 active requirements/;
-const ACTIVE_REQUIREMENTS_AT_LIMIT = Array.from({ length: MAX_ACTIVE_REQUIREMENTS }, () => ({}));
-
-async function openMyRequirements(requirementOverrides: object[] = []) {
-  const user = await seedUser(admin);
-  await Promise.all(
-    requirementOverrides.map((overrides) => app.seedRequirement({ userId: user.id, ...overrides })),
-  );
-  await app.launch(user);
-  await openMeRow('My Requirements');
-  return user;
-}
-
-async function openForm() {
-  const user = await app.launchAsNewUser({
-    lifestyleTags: ['veg'],
-    settings: { budgetMin: 6000, budgetMax: 9000 },
-  });
-  await openTab('Flatmates');
-  await pressButton('Post a requirement');
-  return user;
-}
-
-async function chooseMoveInDate(dayOffset: number) {
-  await pressButton('Move-in date');
-  fireEvent(
-    await screen.findByLabelText('Date picker'),
-    'valueChange',
-    {},
-    new Date(Date.now() + dayOffset * DAY_MS),
-  );
-  await pressButton('Done');
-}
-
-async function fillRequiredFields() {
-  await pressButton('Add locality');
-  await pressButton('HSR Layout');
-  await chooseMoveInDate(10);
-}
-
-async function readRequirements(user: { id: string }) {
-  const { docs } = await admin.firestore
-    .collection('requirements')
-    .where('userId', '==', user.id)
-    .get();
-  return docs.map((snapshot) => snapshot.data());
-}
 
 describe('Post Requirement', () => {
   test("publishes the nearest locality, and not the user's own position", async () => {
@@ -88,7 +40,7 @@ describe('Post Requirement', () => {
   });
 
   test("publishes with the profile's tags and budget, opens My Requirements and asks for push", async () => {
-    const user = await openForm();
+    const user = await openForm(app);
     await fillRequiredFields();
     await pressRadio('PG');
 
@@ -108,7 +60,7 @@ describe('Post Requirement', () => {
   });
 
   test('shows the error of each invalid field', async () => {
-    await openForm();
+    await openForm(app);
     await enterText('Minimum budget', '20000');
     await pressButton('Publish');
 
@@ -118,7 +70,7 @@ describe('Post Requirement', () => {
   });
 
   test('a retry after a lost response leaves one requirement, with the latest input', async () => {
-    const user = await openForm();
+    const user = await openForm(app);
     await fillRequiredFields();
     dropNextResponse('publishRequirement');
     await pressButton('Publish');
@@ -133,7 +85,7 @@ describe('Post Requirement', () => {
   });
 
   test('keeps typed text offline, and asks before discarding it', async () => {
-    await openForm();
+    await openForm(app);
     await enterText('Note (optional)', 'Near the metro');
     app.setOffline(true);
     expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
@@ -158,7 +110,7 @@ describe('Post Requirement', () => {
   });
 
   test('states the limit before the form', async () => {
-    await openMyRequirements(ACTIVE_REQUIREMENTS_AT_LIMIT);
+    await openMyRequirements(app, ACTIVE_REQUIREMENTS_AT_LIMIT);
 
     await pressButton('Post a requirement');
 
@@ -167,7 +119,7 @@ describe('Post Requirement', () => {
   });
 
   test('keeps the form when another phone reaches the limit first', async () => {
-    const user = await openForm();
+    const user = await openForm(app);
     await fillRequiredFields();
     await Promise.all(
       ACTIVE_REQUIREMENTS_AT_LIMIT.map(() => app.seedRequirement({ userId: user.id })),
@@ -182,139 +134,9 @@ describe('Post Requirement', () => {
   });
 });
 
-describe('The requirement draft', () => {
-  const NOTE = 'Near the metro';
-  const getDraftKey = (user: { id: string }) => `v1/${user.id}/requirementDraft`;
-  const readDraft = async (user: { id: string }) =>
-    JSON.parse(await AsyncStorage.getItem(getDraftKey(user)));
-  const waitForDraftRemoval = (user: { id: string }) =>
-    waitFor(async () => expect(await readDraft(user)).toBeNull());
-
-  async function createDraft() {
-    const user = await openForm();
-    await fillRequiredFields();
-    await enterText('Note (optional)', NOTE);
-    await app.waitForStoredText(user, 'requirementDraft', NOTE);
-    return user;
-  }
-
-  async function restartAndOpenMyRequirements() {
-    await app.restart();
-    await openMeRow('My Requirements');
-  }
-
-  async function restartAndOpenForm() {
-    await restartAndOpenMyRequirements();
-    await pressButton('Post a requirement');
-  }
-
-  test('restores incomplete and invalid input after a restart', async () => {
-    const user = await openForm();
-    await pressRadio('PG');
-    await enterText('Maximum budget', 'not sure');
-    await app.waitForStoredText(user, 'requirementDraft', 'not sure');
-
-    await restartAndOpenForm();
-
-    expect(await screen.findByDisplayValue('not sure')).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'PG' })).toBeChecked();
-  });
-
-  test('is removed by a publish', async () => {
-    const user = await createDraft();
-
-    await pressButton('Publish');
-
-    await screen.findByText('1 of 3 active');
-    await waitForDraftRemoval(user);
-  });
-
-  test('is removed by Discard, also with no edit since the restart', async () => {
-    const user = await createDraft();
-    await restartAndOpenForm();
-    await screen.findByDisplayValue(NOTE);
-
-    await pressButton('Go back');
-    await pressButton('Discard changes');
-
-    await waitForDraftRemoval(user);
-  });
-
-  test('is removed when the only change is undone', async () => {
-    const user = await openForm();
-    await enterText('Note (optional)', NOTE);
-    await app.waitForStoredText(user, 'requirementDraft', NOTE);
-
-    await enterText('Note (optional)', '');
-
-    await waitForDraftRemoval(user);
-  });
-
-  test('does not open when its requirement is already published', async () => {
-    const user = await createDraft();
-    const { requirementId } = await readDraft(user);
-    await app.seedRequirement({ id: requirementId, userId: user.id });
-    await app.restart();
-    await openTab('Flatmates');
-
-    await pressButton('Post a requirement');
-
-    await screen.findByRole('button', { name: 'Publish' });
-    expect(screen.queryByDisplayValue(NOTE)).not.toBeOnTheScreen();
-    await waitForDraftRemoval(user);
-  });
-
-  test('opens at the limit of active requirements', async () => {
-    const user = await createDraft();
-    await Promise.all(
-      ACTIVE_REQUIREMENTS_AT_LIMIT.map(() => app.seedRequirement({ userId: user.id })),
-    );
-
-    await restartAndOpenForm();
-
-    expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
-  });
-
-  test('shows the error of a past move-in date until the date is changed', async () => {
-    const user = await createDraft();
-    const draft = await readDraft(user);
-    draft.values.moveInDate = getCalendarDate(Date.now() - 2 * DAY_MS);
-    await AsyncStorage.setItem(getDraftKey(user), JSON.stringify(draft));
-
-    await restartAndOpenForm();
-    const dateError = await screen.findByText('Choose today or a later date');
-
-    await chooseMoveInDate(10);
-    await waitFor(() => expect(dateError).not.toBeOnTheScreen());
-  });
-
-  test('is neither read nor changed by Edit Requirement', async () => {
-    const user = await createDraft();
-    await app.seedRequirement({ userId: user.id, note: 'Published note' });
-    await restartAndOpenMyRequirements();
-
-    await pressButton('Edit');
-    await screen.findByDisplayValue('Published note');
-    await enterText('Note (optional)', 'Edited note');
-    await pressButton('Save');
-    await pressButton('Post a requirement');
-
-    expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
-  });
-
-  test('makes sign-out ask first', async () => {
-    await createDraft();
-    await app.restart();
-
-    await openMeRow('Sign out');
-
-    expect(await screen.findByText('This discards your draft requirement.')).toBeOnTheScreen();
-  });
-});
-
 describe('My Requirements', () => {
   test('disables Edit offline', async () => {
-    await openMyRequirements([{}]);
+    await openMyRequirements(app, [{}]);
     await screen.findByText('1 of 3 active');
 
     app.setOffline(true);
@@ -323,7 +145,7 @@ describe('My Requirements', () => {
   });
 
   test('closes a requirement, with Undo', async () => {
-    await openMyRequirements([{}]);
+    await openMyRequirements(app, [{}]);
 
     await pressButton('Close requirement');
     expect(await screen.findByText('Closed')).toBeOnTheScreen();
@@ -333,7 +155,7 @@ describe('My Requirements', () => {
   });
 
   test('refuses to reopen past the limit', async () => {
-    await openMyRequirements([...ACTIVE_REQUIREMENTS_AT_LIMIT, { status: 'closed' }]);
+    await openMyRequirements(app, [...ACTIVE_REQUIREMENTS_AT_LIMIT, { status: 'closed' }]);
 
     await pressButton('Reopen requirement');
 
@@ -342,7 +164,7 @@ describe('My Requirements', () => {
   });
 
   test('edits a requirement whose move-in date has passed, from its detail', async () => {
-    await openMyRequirements([{ moveInDate: getCalendarDate(Date.now() - 5 * DAY_MS) }]);
+    await openMyRequirements(app, [{ moveInDate: getCalendarDate(Date.now() - 5 * DAY_MS) }]);
     await pressLink(/Looking for a place/);
     await screen.findByText('Your requirement');
 
@@ -355,7 +177,7 @@ describe('My Requirements', () => {
 
   test('Edit does not add a locality that is stored at the same grid point', async () => {
     const { name, lat, lng } = app.city.hsrLayout;
-    await openMyRequirements([{ localities: [{ name, lat: lat + 0.001, lng }] }]);
+    await openMyRequirements(app, [{ localities: [{ name, lat: lat + 0.001, lng }] }]);
     await pressButton('Edit');
 
     await pressButton('Add locality');
@@ -365,7 +187,7 @@ describe('My Requirements', () => {
   });
 
   test('explains a hidden requirement, and offers no Edit or Reopen', async () => {
-    await openMyRequirements([{ status: 'hidden', hiddenReason: 'spam' }]);
+    await openMyRequirements(app, [{ status: 'hidden', hiddenReason: 'spam' }]);
 
     expect(await screen.findByText('This post is hidden')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Edit|Reopen/ })).not.toBeOnTheScreen();
