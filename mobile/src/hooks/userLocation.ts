@@ -8,9 +8,9 @@ import {
   useLocateUserMutation,
   type LocationFailure,
 } from '../store/endpoints/location';
-import { selectSearchCriteria } from '../store/slices/search';
-import { useCurrentSearch, useSearchActions } from './searchCriteria';
-import { useAppSelector } from './store';
+import { selectSearchCriteria, userLocated } from '../store/slices/search';
+import { useCurrentSearch } from './searchCriteria';
+import { useAppDispatch, useAppSelector } from './store';
 
 const FAILURE_MESSAGES: Record<LocationFailure, string> = {
   denied: 'Location not shared. You can pick a locality instead.',
@@ -33,9 +33,8 @@ interface UserLocation {
 export function useUserLocation(): UserLocation {
   const showToast = useToast();
   const { center } = useCurrentSearch();
-  const { setCenter, setRadiusKm } = useSearchActions();
-  const criteria = useAppSelector(selectSearchCriteria);
-  const hasChosenCenter = criteria.center !== null;
+  const dispatch = useAppDispatch();
+  const hasChosenCenter = useAppSelector(selectSearchCriteria).center !== null;
   const { data: isDenied = false } = useIsLocationDeniedQuery();
   const [locateUser, { isLoading, data: lastResult }] = useLocateUserMutation();
   const [centerAtFailure, setCenterAtFailure] = useState<Locality>();
@@ -64,13 +63,8 @@ export function useUserLocation(): UserLocation {
     const { data: result } = await locateUser();
     // A centre that the user chose during the request takes precedence over the position.
     if (latestCenterRef.current !== centerAtRequest) return;
-    if (result !== undefined && 'locality' in result) {
-      setCenter(result.locality);
-      // A position far from any locality takes its town's name, which would reset the radius.
-      setRadiusKm(criteria.radiusKm);
-    } else {
-      reportFailure(result?.failure ?? 'timed_out');
-    }
+    if (result !== undefined && 'locality' in result) dispatch(userLocated(result.locality));
+    else reportFailure(result?.failure ?? 'timed_out');
   }
 
   return {

@@ -1,4 +1,4 @@
-import { centerChanged, radiusChanged, searchSlice } from './search';
+import { centerChanged, radiusChanged, searchSlice, userLocated } from './search';
 
 const PUNE = { name: 'Pune', city: 'Pune', lat: 18.52, lng: 73.86 };
 
@@ -12,4 +12,12 @@ test.each([
   const { criteria } = searchSlice.reducer(state, centerChanged(center));
 
   expect(criteria.radiusKm).toBe(expectedRadiusKm);
+});
+
+test("a user's position that has its town's name keeps radiusKm", () => {
+  const state = searchSlice.reducer(undefined, radiusChanged(2));
+
+  const { criteria } = searchSlice.reducer(state, userLocated(PUNE));
+
+  expect(criteria).toMatchObject({ center: PUNE, radiusKm: 2 });
 });

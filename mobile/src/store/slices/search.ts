@@ -46,6 +46,10 @@ export const searchSlice = createSlice({
       const isWholeCity = center === null || center.name === center.city;
       if (isWholeCity) criteria.radiusKm = null;
     },
+    /** Keeps the radius, although a position far from any locality has its town's name. */
+    userLocated({ criteria }, { payload: center }: PayloadAction<Locality>) {
+      criteria.center = center;
+    },
     radiusChanged({ criteria }, { payload: radiusKm }: PayloadAction<number | null>) {
       criteria.radiusKm = radiusKm;
     },
@@ -85,6 +89,7 @@ export const searchSlice = createSlice({
 
 export const {
   centerChanged,
+  userLocated,
   radiusChanged,
   filtersChanged,
   localitySearched,
