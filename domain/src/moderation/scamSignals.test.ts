@@ -26,6 +26,12 @@ const SCAM_MESSAGES: Record<ScamSignal, string[]> = {
     'First payment then visit',
     'Society rule hai, entry card banega 2100 ka, baad me refund ho jayega',
     'Book your slot by paying 499 only',
+    'पहले एडवांस भेजो फिर फ्लैट दिखाऊंगा',
+    'फ़्लैट देखने से पहले ३००० जमा करना होगा',
+    'बिना टोकन के कमरा नहीं दिखाऊँगा',
+    'गेट पास के लिए 2100 रुपये लगेंगे',
+    '5000 इस नं पर भेजो',
+    'अभी 2000 पे करो',
   ],
   qr_code: [
     'Scan this QR code to receive the deposit',
@@ -35,6 +41,7 @@ const SCAM_MESSAGES: Record<ScamSignal, string[]> = {
     'I am sending scanner, scan and 20000 will come to you',
     'Our army merchant account works only by QR. Scan it for Rs 5 first to test.',
     'scan the qr and pay the token',
+    'ये QR स्कैन करो, पैसे आपके खाते में आ जाएंगे',
   ],
   code_request: [
     'Tell me the OTP you just got',
@@ -46,6 +53,8 @@ const SCAM_MESSAGES: Record<ScamSignal, string[]> = {
     'You will get an SMS, read out the number in the SMS',
     "What's the OTP?",
     'Send your card number and CVV for the refund',
+    'आपके फोन पर जो ओटीपी आया है वो बताइए',
+    'ओटीपी बताओ न',
   ],
   absent_owner: [
     'I am posted abroad and will courier the keys',
@@ -54,6 +63,7 @@ const SCAM_MESSAGES: Record<ScamSignal, string[]> = {
     'chabi courier se bhej dunga',
     'I am CISF officer, got transferred. Pay security and flat is yours',
     'Currently out of the country, nobody is there to show it. My agent will deliver the keys after payment.',
+    'मैं फौज में हूँ, चाबी कूरियर से भेज दूंगा',
   ],
 };
 
@@ -103,6 +113,16 @@ const ORDINARY_MESSAGES = [
   'Girls PG with food, wifi and CCTV. One month advance required. Limited beds, visit today!',
   'Owner is an NRI settled in the USA; the property is managed by his brother. 11-month agreement. Deposit 3 months.',
   'Looking for a flatmate from 1st Feb. Rent 9000 + bills. Deposit must be paid before moving in. Come see it any evening.',
+  'पहले फ्लैट देख लो फिर टोकन देना',
+  'कोई एडवांस नहीं चाहिए, आकर देख लो',
+  'ओटीपी किसी को मत बताना',
+  'मैं बाहर हूँ, चाबी चौकीदार के पास है',
+  'बिजली का बिल 1200 आया है, आज भेज दो',
+  'ओटीपी किसी को न बताएं',
+  'अभी घर पे हूँ',
+  'कल गेट पे आकर देख लो',
+  'दो कमरे का किराया 12000 है, आकर देख लो',
+  'यहाँ का पिन कोड बताओ',
 ];
 
 describe.each(Object.entries(SCAM_MESSAGES))('%s', (signal, messages) => {

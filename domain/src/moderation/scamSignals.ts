@@ -1,5 +1,6 @@
 import { normalizeText } from '../text/normalize';
 import { splitSentences } from '../text/sentences';
+import { romanizeWords } from './devanagariWords';
 import { SCAM_TERMS, type ScamTerm } from './scamTerms';
 
 export type ScamSignal = 'advance_payment' | 'qr_code' | 'code_request' | 'absent_owner';
@@ -40,7 +41,7 @@ const CLAUSE_END = /[,;:()–—]| - |\b(?:but|lekin|just|bas|so)\b/;
 const IGNORED_TEXT = /['’]|,(?=\d)|\b(?:rs|inr)(?![a-z])/g;
 
 function splitClauses(sentence: string): string[] {
-  return normalizeText(sentence)
+  return romanizeWords(normalizeText(sentence))
     .replace(IGNORED_TEXT, '')
     .split(CLAUSE_END)
     .map((clause) => clause.replace(/\W+/g, ' ').trim());
@@ -52,7 +53,7 @@ function isHarmlessClause(clause: string): boolean {
   return nonRequest.test(clause) || (negation.test(clause) && !visitRefused.test(clause));
 }
 
-/** The kinds of rental fraud that `text`, in English or romanised Hindi, resembles. */
+/** The kinds of rental fraud that `text`, in English or Hindi, resembles. */
 export function detectScamSignals(text: string): ScamSignal[] {
   const clauses = splitSentences(text).flatMap(splitClauses);
   const relevantText = clauses.filter((clause) => !isHarmlessClause(clause)).join(', ');

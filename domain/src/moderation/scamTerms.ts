@@ -98,7 +98,7 @@ export const SCAM_TERMS = {
     `pe?a?he?le (?:flat |room |aake )?${VISIT}|${VISIT} ke baad|pasand(?! na)`,
   ),
   visitOffered: compileTerm(
-    '(?:will|can) show|dikha de\\w*|has the keys?|ke paas',
+    '(?:will|can) show|dikha de\\w*|has the keys?|ke pa(?:as|ss)',
     'back|tomorrow|(?:mon|tues|wednes|thurs|fri|satur|sun)day',
   ),
   tenancy: compileTerm(
