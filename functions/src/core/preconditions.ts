@@ -12,6 +12,8 @@ const conflictErrorSchema = z.object({
     GrpcStatus.FAILED_PRECONDITION,
     GrpcStatus.NOT_FOUND,
   ]),
+  // A query with no index also fails with FAILED_PRECONDITION.
+  message: z.string().refine((message) => !message.includes('query requires')),
 });
 /** Above the largest rate limit: each conflict means that a competing write succeeded. */
 const MAX_CONFLICT_COUNT = 200;
