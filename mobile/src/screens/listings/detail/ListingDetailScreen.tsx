@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { StaleContentBanner } from '../../../components/states/StaleContentBanner';
-import { Screen, ScreenHeader } from '../../../components/ui';
 import { useListingDetail } from '../../../hooks/listingDetail';
 import { useOwnProfile } from '../../../hooks/session';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -15,13 +14,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
   const { listing } = detail;
   const userId = useOwnProfile().id;
 
-  if (!listing) {
-    return (
-      <Screen isScrollable header={<ScreenHeader />}>
-        <ListingFallback detail={detail} />
-      </Screen>
-    );
-  }
+  if (!listing) return <ListingFallback detail={detail} />;
 
   const isOwn = listing.ownerId === userId;
   const Actions = isOwn ? OwnerActions : SeekerActions;

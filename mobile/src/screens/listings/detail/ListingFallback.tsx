@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LoadingState } from '../../../components/states/LoadingState';
-import { Button, EmptyState, Skeleton } from '../../../components/ui';
+import { Button, EmptyState, Screen, ScreenHeader } from '../../../components/ui';
 import type { ListingDetail } from '../../../hooks/listingDetail';
 import { useOpenListingsTab } from '../useOpenListingsTab';
+import { ListingSkeleton } from './ListingSkeleton';
 
-/** The states of Listing Detail that have no listing to show. */
-export function ListingFallback({ detail }: { detail: ListingDetail }): ReactElement {
+function FallbackContent({ detail }: { detail: ListingDetail }): ReactElement {
   const navigation = useNavigation();
   const openListingsTab = useOpenListingsTab();
 
@@ -35,11 +37,22 @@ export function ListingFallback({ detail }: { detail: ListingDetail }): ReactEle
   }
   return (
     <LoadingState query={detail}>
-      <Skeleton className="aspect-[7/4] rounded-card" />
-      <Skeleton className="mt-2 h-6 w-4/5 rounded-full" />
-      <Skeleton className="h-3.5 w-1/2 rounded-full" />
-      <Skeleton className="h-20 rounded-card" />
-      <Skeleton className="h-48 rounded-card" />
+      <ListingSkeleton />
     </LoadingState>
+  );
+}
+
+/** The states of Listing Detail that have no listing to show. */
+export function ListingFallback({ detail }: { detail: ListingDetail }): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const header = (
+    <View className="absolute inset-x-0 z-10" style={{ top }}>
+      <ScreenHeader />
+    </View>
+  );
+  return (
+    <Screen isScrollable isFullBleed header={header} className="px-4">
+      <FallbackContent detail={detail} />
+    </Screen>
   );
 }

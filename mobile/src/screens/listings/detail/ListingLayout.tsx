@@ -9,9 +9,9 @@ import { PhotoCarousel } from './PhotoCarousel';
 import { ShareButton } from './ShareButton';
 import { TOP_BAR_HEIGHT, TopBar } from './TopBar';
 
-const PHOTO_ASPECT_RATIO = 7 / 5;
+export const PHOTO_ASPECT_RATIO = 7 / 5;
 /** The content's rounded top edge covers this much of the photo. */
-const CONTENT_OVERLAP = 28;
+export const CONTENT_OVERLAP = 28;
 
 interface ListingLayoutProps {
   listing: Listing;
