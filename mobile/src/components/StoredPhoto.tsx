@@ -1,5 +1,5 @@
 import type { PhotoSize } from '@barsati/domain';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { useIsOffline } from '../hooks/device';
@@ -14,7 +14,11 @@ interface StoredPhotoProps extends Omit<
 }
 
 /** An uploaded photo. The card size, which a list has usually cached, stands in for the full size. */
-export function StoredPhoto({ photoKey, size, ...photoProps }: StoredPhotoProps): ReactElement {
+export const StoredPhoto = memo(function StoredPhoto({
+  photoKey,
+  size,
+  ...photoProps
+}: StoredPhotoProps): ReactElement {
   const { getUrl } = useServices().backend.photos;
   const isOffline = useIsOffline();
   if (!photoKey) return <Photo uri={null} {...photoProps} />;
@@ -26,4 +30,4 @@ export function StoredPhoto({ photoKey, size, ...photoProps }: StoredPhotoProps)
       {...photoProps}
     />
   );
-}
+});

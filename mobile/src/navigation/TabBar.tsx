@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CountBadge, Gradient, Icon, PressableArea, Text, type IconName } from '../components/ui';
@@ -16,17 +16,29 @@ const TAB_ICONS: Record<string, { active: IconName; inactive: IconName }> = {
 
 interface TabProps {
   name: string;
+  routeKey: string;
+  navigation: BottomTabBarProps['navigation'];
   isActive: boolean;
   badge?: number | string;
-  onPress: () => void;
 }
 
-function Tab({ name, isActive, badge, onPress }: TabProps): ReactElement {
+const Tab = memo(function Tab({
+  name,
+  routeKey,
+  navigation,
+  isActive,
+  badge,
+}: TabProps): ReactElement {
   const icons = TAB_ICONS[name];
   if (!icons) throw new Error(`TAB_ICONS has no entry for route name ${name}`);
   const isMapTab = name === 'Map';
   const stateColor = isActive ? 'primary' : 'muted';
   const color = isMapTab ? 'on-gradient' : stateColor;
+
+  function selectTab(): void {
+    const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isActive && !event.defaultPrevented) navigation.navigate(name);
+  }
 
   return (
     <PressableArea
@@ -36,7 +48,7 @@ function Tab({ name, isActive, badge, onPress }: TabProps): ReactElement {
       // Five labels cannot grow with the font scale, so iOS magnifies one on a long press.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
-      onPress={onPress}
+      onPress={selectTab}
       className="flex-1 items-center justify-center"
     >
       {isMapTab && (
@@ -63,7 +75,7 @@ function Tab({ name, isActive, badge, onPress }: TabProps): ReactElement {
       </Text>
     </PressableArea>
   );
-}
+});
 
 /** Uses hooks, so pass it as `tabBar={(props) => <TabBar {...props} />}`. */
 export function TabBar({
@@ -75,11 +87,6 @@ export function TabBar({
   const bottom = useTabBarOffset();
   useToastClearance(bottom + TAB_BAR_HEIGHT);
 
-  function selectTab(route: { key: string; name: string }, isActive: boolean): void {
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isActive && !event.defaultPrevented) navigation.navigate(route.name);
-  }
-
   return (
     <View
       role="tablist"
@@ -90,9 +97,10 @@ export function TabBar({
         <Tab
           key={route.key}
           name={route.name}
+          routeKey={route.key}
+          navigation={navigation}
           isActive={index === state.index}
           badge={descriptors[route.key]?.options.tabBarBadge}
-          onPress={() => selectTab(route, index === state.index)}
         />
       ))}
     </View>

@@ -1,5 +1,5 @@
 import { LIFESTYLE_TAGS, removeOppositeTags, type LifestyleTag } from '@barsati/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { buildOptions, LIFESTYLE_TAG_LABELS } from '../../text/labels';
 import { MultiChoiceChips } from '../ui';
@@ -13,7 +13,7 @@ interface LifestyleTagsFieldProps {
   onChange: (tags: LifestyleTag[]) => void;
 }
 
-export function LifestyleTagsField({
+export const LifestyleTagsField = memo(function LifestyleTagsField({
   onChange,
   ...chipProps
 }: LifestyleTagsFieldProps): ReactElement {
@@ -24,4 +24,4 @@ export function LifestyleTagsField({
       {...chipProps}
     />
   );
-}
+});

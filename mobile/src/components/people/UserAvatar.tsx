@@ -1,5 +1,5 @@
 import type { Profile } from '@barsati/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { Avatar } from '../ui';
@@ -11,8 +11,11 @@ interface UserAvatarProps {
   className?: string;
 }
 
-export function UserAvatar({ profile, ...avatarProps }: UserAvatarProps): ReactElement {
+export const UserAvatar = memo(function UserAvatar({
+  profile,
+  ...avatarProps
+}: UserAvatarProps): ReactElement {
   const { getUrl } = useServices().backend.photos;
   const uri = profile?.photoKey ? getUrl(profile.photoKey, 'thumbnail') : null;
   return <Avatar name={profile?.name ?? ''} uri={uri} {...avatarProps} />;
-}
+});

@@ -9,7 +9,7 @@ import {
   type ListingSearch,
   type listingSearchSchema,
 } from '@barsati/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
@@ -45,7 +45,9 @@ interface FilterFieldsProps {
   control: Control<z.input<typeof listingSearchSchema>, unknown, ListingSearch>;
 }
 
-export function FilterFields({ control }: FilterFieldsProps): ReactElement {
+export const FilterFields = memo(function FilterFields({
+  control,
+}: FilterFieldsProps): ReactElement {
   const today = useToday();
   const radiusKm = useFieldProps(control, 'radiusKm');
   const propertyTypes = useFieldProps(control, 'filters.propertyTypes');
@@ -122,4 +124,4 @@ export function FilterFields({ control }: FilterFieldsProps): ReactElement {
       </View>
     </>
   );
-}
+});

@@ -47,13 +47,48 @@ function GradientMask(): ReactElement {
   );
 }
 
+function ActivityCard(): ReactElement {
+  const navigation = useNavigation();
+  const { isModerator } = useOwnProfile();
+  const listingUsage = formatUsage(useActiveListingCount(), MAX_ACTIVE_LISTINGS);
+  const requirementUsage = formatUsage(useActiveRequirementCount(), MAX_ACTIVE_REQUIREMENTS);
+  const savedCount = useSavedListingCount();
+
+  return (
+    <Card padding="rows">
+      <MenuRow
+        icon="home-outline"
+        label="My Listings"
+        value={listingUsage}
+        onPress={() => navigation.navigate('MyListings')}
+      />
+      <MenuRow
+        icon="megaphone-outline"
+        label="My Requirements"
+        value={requirementUsage}
+        onPress={() => navigation.navigate('MyRequirements')}
+      />
+      <MenuRow
+        icon="heart-outline"
+        label="Saved"
+        value={savedCount > 0 ? String(savedCount) : undefined}
+        onPress={() => navigation.navigate('Saved')}
+      />
+      {isModerator && (
+        <MenuRow
+          icon="shield-checkmark-outline"
+          label="Moderation"
+          onPress={() => navigation.navigate('Moderation')}
+        />
+      )}
+    </Card>
+  );
+}
+
 export function MeScreen(): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const profile = useOwnProfile();
-  const listingUsage = formatUsage(useActiveListingCount(), MAX_ACTIVE_LISTINGS);
-  const requirementUsage = formatUsage(useActiveRequirementCount(), MAX_ACTIVE_REQUIREMENTS);
-  const savedCount = useSavedListingCount();
 
   const backdrop = (
     <View className="absolute inset-x-0 top-0" style={{ height: insets.top + GRADIENT_HEIGHT }}>
@@ -89,33 +124,7 @@ export function MeScreen(): ReactElement {
         </View>
         <LifestyleTagList tags={profile.lifestyleTags} />
       </Card>
-      <Card padding="rows">
-        <MenuRow
-          icon="home-outline"
-          label="My Listings"
-          value={listingUsage}
-          onPress={() => navigation.navigate('MyListings')}
-        />
-        <MenuRow
-          icon="megaphone-outline"
-          label="My Requirements"
-          value={requirementUsage}
-          onPress={() => navigation.navigate('MyRequirements')}
-        />
-        <MenuRow
-          icon="heart-outline"
-          label="Saved"
-          value={savedCount > 0 ? String(savedCount) : undefined}
-          onPress={() => navigation.navigate('Saved')}
-        />
-        {profile.isModerator && (
-          <MenuRow
-            icon="shield-checkmark-outline"
-            label="Moderation"
-            onPress={() => navigation.navigate('Moderation')}
-          />
-        )}
-      </Card>
+      <ActivityCard />
       <Card padding="rows">
         <MenuRow
           icon="create-outline"

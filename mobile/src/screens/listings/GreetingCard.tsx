@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { UserAvatar } from '../../components/people/UserAvatar';
+import { SearchBar } from '../../components/search/SearchBar';
 import { Button, Card, Text } from '../../components/ui';
 import { useOwnProfile } from '../../hooks/session';
 import { getFirstName } from '../../text/formats';
 
-export function GreetingCard({
-  cityName,
-  children,
-}: {
+interface GreetingCardProps {
   cityName: string;
-  children: ReactNode;
-}): ReactElement {
+  onOpenFilters: () => void;
+}
+
+export const GreetingCard = memo(function GreetingCard({
+  cityName,
+  onOpenFilters,
+}: GreetingCardProps): ReactElement {
   const navigation = useNavigation();
   const profile = useOwnProfile();
   return (
@@ -37,7 +40,7 @@ export function GreetingCard({
           onPress={() => navigation.navigate('PostListing')}
         />
       </View>
-      {children}
+      <SearchBar variant="list" onOpenFilters={onOpenFilters} />
     </Card>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { getCalendarDate, type Listing } from '@barsati/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ListingCard } from '../../components/listings/ListingCard';
@@ -45,12 +45,11 @@ export function ListingsScreen(): ReactElement {
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToTop(), [search]);
 
-  const openFilters = (): void => setAreFiltersOpen(true);
-  const searchBar = <SearchBar variant="list" onOpenFilters={openFilters} />;
+  const openFilters = useCallback(() => setAreFiltersOpen(true), []);
 
   const header = (
     <View className="gap-2 py-2">
-      <GreetingCard cityName={search.center.city}>{searchBar}</GreetingCard>
+      <GreetingCard cityName={search.center.city} onOpenFilters={openFilters} />
       <QuickFilters filters={search.filters} onOpenFilters={openFilters} />
       {fetchedAt !== undefined && (
         <StaleContentBanner query={results} offlineMessage={describeCachedResults(fetchedAt)} />
@@ -108,7 +107,9 @@ export function ListingsScreen(): ReactElement {
       />
       {isSearchBarPinned && (
         <View className="absolute inset-x-0 top-0 bg-background px-4 pb-1.5">
-          <Card padding="photo">{searchBar}</Card>
+          <Card padding="photo">
+            <SearchBar variant="list" onOpenFilters={openFilters} />
+          </Card>
         </View>
       )}
       <FiltersSheet isOpen={areFiltersOpen} onClose={() => setAreFiltersOpen(false)} />

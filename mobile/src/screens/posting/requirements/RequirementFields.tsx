@@ -5,7 +5,7 @@ import {
   type RequirementFormValues,
   type RequirementInput,
 } from '@barsati/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { LifestyleTagsField } from '../../../components/people/LifestyleTagsField';
@@ -23,7 +23,9 @@ interface RequirementFieldsProps {
   control: Control<RequirementFormValues, unknown, RequirementInput>;
 }
 
-export function RequirementFields({ control }: RequirementFieldsProps): ReactElement {
+export const RequirementFields = memo(function RequirementFields({
+  control,
+}: RequirementFieldsProps): ReactElement {
   const today = useToday();
   const localitiesField = useFieldProps(control, 'localities');
   const moveInDateField = useFieldProps(control, 'moveInDate');
@@ -66,4 +68,4 @@ export function RequirementFields({ control }: RequirementFieldsProps): ReactEle
       />
     </>
   );
-}
+});

@@ -7,7 +7,7 @@ import {
   PROPERTY_TYPES,
   type PropertyType,
 } from '@barsati/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FieldError, OptionCard, SingleChoiceChips } from '../../../../components/ui';
@@ -77,7 +77,7 @@ function OptionalBasics({ form }: { form: ListingForm }): ReactElement {
   );
 }
 
-export function BasicsStep({ form }: { form: ListingForm }): ReactElement {
+export const BasicsStep = memo(function BasicsStep({ form }: { form: ListingForm }): ReactElement {
   const typeField = useFieldProps(form.control, 'propertyType');
   const occupancyField = useFieldProps(form.control, 'occupancy');
   const furnishingField = useFieldProps(form.control, 'furnishing');
@@ -110,4 +110,4 @@ export function BasicsStep({ form }: { form: ListingForm }): ReactElement {
       <OptionalBasics form={form} />
     </>
   );
-}
+});

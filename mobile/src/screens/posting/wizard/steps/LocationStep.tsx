@@ -1,5 +1,5 @@
 import type { Locality } from '@barsati/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { LocalitySheet } from '../../../../components/search/LocalitySheet';
@@ -14,7 +14,7 @@ interface LocationStepProps {
   onOpenPinPicker: (start: Locality) => void;
 }
 
-export function LocationStep({
+export const LocationStep = memo(function LocationStep({
   form: { control },
   onOpenPinPicker,
 }: LocationStepProps): ReactElement {
@@ -71,4 +71,4 @@ export function LocationStep({
       />
     </>
   );
-}
+});

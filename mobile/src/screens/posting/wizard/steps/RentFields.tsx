@@ -1,5 +1,5 @@
 import { getRentUnitLabel, termsStepSchema } from '@barsati/domain';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { useToday } from '../../../../hooks/clock';
 import { useFieldProps } from '../../../../hooks/forms';
 import type { ListingForm } from '../useListingWizard';
 
-export function RentFields({
+export const RentFields = memo(function RentFields({
   form,
   listingId,
 }: {
@@ -64,4 +64,4 @@ export function RentFields({
       />
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { AMENITIES, PREFERRED_GENDERS } from '@barsati/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { LifestyleTagsField } from '../../../../components/people/LifestyleTagsField';
 import { MultiChoiceChips, SingleChoiceChips } from '../../../../components/ui';
@@ -17,7 +17,7 @@ const GENDER_OPTIONS = buildOptions(PREFERRED_GENDERS, PREFERRED_GENDER_LABELS);
 const COMMON_NOTICE_DAYS = [0, 15, 30, 60, 90];
 const COMMON_LOCK_IN_MONTHS = [0, 1, 3, 6, 11, 12];
 
-export function TermsStep({
+export const TermsStep = memo(function TermsStep({
   form,
   listingId,
 }: {
@@ -63,4 +63,4 @@ export function TermsStep({
       </OptionalSection>
     </>
   );
-}
+});
