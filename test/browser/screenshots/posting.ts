@@ -44,6 +44,17 @@ async function seedOwnListings(ownerId: string, listings: object[]) {
   }
 }
 
+test('closing the wizard during a photo import', async ({ page, phone }) => {
+  await phone.signInAsNewUser();
+  await fillWizard(phone);
+  await page.evaluate(() => (globalThis.createImageBitmap = () => new Promise(() => {})));
+  await choosePhotos(phone, ['living-1']);
+  await page.getByRole('button', { name: 'Publish', disabled: true }).waitFor();
+  await phone.press('Close');
+  await phone.waitForText('still being added');
+  await phone.saveScreenshot('post-close-during-import');
+});
+
 test('steps 3 and 4 of a typical listing', async ({ page, phone }) => {
   await phone.signInAsNewUser();
   await fillWizard(phone, { rent: '14,500' });

@@ -75,6 +75,8 @@ test('Post Requirement with a restored draft', async ({ page, phone }) => {
   await phone.press('Post your requirement');
   await phone.waitForText('Choose today or a later date');
   await phone.saveScreenshot('post-requirement-restored');
+  await phone.press('Start over');
+  await phone.saveScreenshot('post-requirement-start-over');
 });
 
 test('My Requirements', async ({ phone }) => {

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, openMeRow, openTab, pressButton, pressRadio } from '../../support/interactions';
+import { stallNetwork } from '../../support/network';
 import { setUpTestApp } from '../../support/testApp';
 import {
   ACTIVE_REQUIREMENTS_AT_LIMIT,
@@ -58,6 +59,28 @@ describe('The requirement draft', () => {
 
     await screen.findByText('1 of 3 active');
     await waitForDraftRemoval(user);
+  });
+
+  test('is removed by Start over, which empties the form', async () => {
+    const user = await createDraft();
+    await restartAndOpenForm();
+
+    await pressButton('Start over');
+    await pressButton('Discard draft');
+
+    await waitForDraftRemoval(user);
+    expect(await screen.findByLabelText('Note (optional)')).toHaveDisplayValue('');
+  });
+
+  test('offers no Start over while it is being published', async () => {
+    await createDraft();
+    await restartAndOpenForm();
+    const startOverButton = await screen.findByRole('button', { name: 'Start over' });
+    stallNetwork();
+
+    await pressButton('Publish');
+
+    await waitFor(() => expect(startOverButton).not.toBeOnTheScreen());
   });
 
   test('is removed by Discard, also with no edit since the restart', async () => {

@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { connectAs } from '../../support/clients';
 import { dropNextResponse } from '../../support/dropNextResponse';
 import { enterText, openMeRow, pressButton } from '../../support/interactions';
+import { stallNetwork } from '../../support/network';
 import { setUpTestApp } from '../../support/testApp';
 import { fillWizard, publishDraft, waitForStep } from '../../support/wizard';
 
@@ -57,6 +58,19 @@ test('shows a failed save of the draft, and saves it on Try again', async () => 
   expect(await screen.findByText('Not saved')).toBeOnTheScreen();
   await pressButton('Try again');
   expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
+});
+
+test('a resumed draft offers no Start over while it is being published', async () => {
+  await app.launchAsNewUser();
+  await fillWizard(app);
+  await pressButton('Close');
+  await pressButton('Post a listing');
+  const startOverButton = await screen.findByRole('button', { name: 'Start over' });
+  stallNetwork();
+
+  await pressButton('Publish');
+
+  await waitFor(() => expect(startOverButton).not.toBeOnTheScreen());
 });
 
 test('Start over asks, and then discards the draft and its photo files', async () => {

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { FailureBanner } from '../../../components/states/FailureBanner';
 import { Button, Card, IconButton, IconTile, Text, useToast } from '../../../components/ui';
+import { useDraftActions } from '../../../hooks/draft';
 import { useListingSubmission } from '../../../hooks/listingSubmission';
 import { WIZARD_STEPS, type Draft } from '../../../store/slices/draft';
-import { DiscardDraftSheet } from '../wizard/DiscardDraftSheet';
+import { DiscardDraftSheet } from '../DiscardDraftSheet';
 import { DraftSaveFailureBanner } from '../wizard/DraftSaveStatus';
 
 export function DraftCard({ draft }: { draft: Draft }): ReactElement {
@@ -14,6 +15,12 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
   const showToast = useToast();
   const { isPending, failure } = useListingSubmission('publish', draft.listingId);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { discardDraft } = useDraftActions();
+
+  function confirmDiscard(): void {
+    discardDraft();
+    showToast({ message: 'Draft discarded' });
+  }
 
   return (
     <Card className="mb-3 gap-3">
@@ -50,7 +57,7 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
       <DiscardDraftSheet
         isOpen={isConfirmingDiscard}
         onClose={() => setIsConfirmingDiscard(false)}
-        onDiscarded={() => showToast({ message: 'Draft discarded' })}
+        onConfirm={confirmDiscard}
       />
     </Card>
   );

@@ -16,6 +16,7 @@ import {
 import { useCurrentSearch } from '../../../hooks/searchCriteria';
 import type { ScreenProps } from '../../../navigation/routes';
 import { FAILURE_MESSAGES } from '../../../text/failureMessages';
+import { ResumedDraftBanner } from '../ResumedDraftBanner';
 import { RequirementForm } from './RequirementForm';
 import { RequirementFormSkeleton } from './RequirementFormSkeleton';
 
@@ -41,14 +42,20 @@ function usePrefilledValues(): RequirementFormValues {
 interface DraftFormProps {
   header: ReactElement;
   onPublished: () => void;
+  onDiscarded: () => void;
 }
 
-function DraftForm({ header, onPublished }: DraftFormProps): ReactElement {
+function DraftForm({ header, onPublished, onDiscarded }: DraftFormProps): ReactElement {
   const defaultValues = usePrefilledValues();
   const [publishRequirement, mutation] = usePublishRequirementMutation();
   const { requirementId, restoredValues, setDraftValues } = useRequirementDraft();
   // A draft that was restored while own requirements could not load can already be on the server.
   const isRetry = restoredValues !== undefined || mutation.isError;
+
+  function startOver(): void {
+    setDraftValues(null);
+    onDiscarded();
+  }
 
   return (
     <RequirementForm
@@ -60,7 +67,9 @@ function DraftForm({ header, onPublished }: DraftFormProps): ReactElement {
       onSubmit={(requirement) => publishRequirement({ requirementId, requirement, isRetry })}
       onDraftChange={setDraftValues}
       onSaved={onPublished}
-    />
+    >
+      {restoredValues && !mutation.isLoading && <ResumedDraftBanner onDiscard={startOver} />}
+    </RequirementForm>
   );
 }
 
@@ -73,6 +82,7 @@ export function PostRequirementScreen({
   const ownRequirementsQuery = useGetOwnRequirementsQuery();
   const activeCount = useActiveRequirementCount();
   const hasDraft = useHasRequirementDraft();
+  const [discardCount, setDiscardCount] = useState(0);
 
   // A draft also waits for own requirements, which remove it if it is already published.
   // The server enforces the limit too, so a count that cannot load does not withhold the form.
@@ -93,7 +103,16 @@ export function PostRequirementScreen({
   }
 
   const header = <ScreenHeader title="Post Requirement" />;
-  if (isFormOpen) return <DraftForm header={header} onPublished={handlePublished} />;
+  if (isFormOpen) {
+    return (
+      <DraftForm
+        key={discardCount}
+        header={header}
+        onPublished={handlePublished}
+        onDiscarded={() => setDiscardCount(discardCount + 1)}
+      />
+    );
+  }
   return (
     <Screen background="surface" header={header} isScrollable>
       {activeCount === undefined ? (

@@ -20,7 +20,7 @@ import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { DiscardChangesSheet } from '../../../components/DiscardChangesSheet';
 import { FailureBanner } from '../../../components/states/FailureBanner';
 import { OfflineBanner } from '../../../components/states/OfflineBanner';
-import { Banner, Button, FieldError, Screen } from '../../../components/ui';
+import { Button, FieldError, Screen } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/device';
 import { useSaveSuccess } from '../../../hooks/saveSuccess';
 import { hasFailureReason, type QueryError } from '../../../text/failureMessages';
@@ -39,6 +39,8 @@ interface RequirementFormProps {
   /** Receives the unsaved values at each change, and null when there are none. */
   onDraftChange?: (values: RequirementFormValues | null) => void;
   onSaved: () => void;
+  /** Shown above the fields. */
+  children?: ReactNode;
 }
 
 export function RequirementForm({
@@ -50,6 +52,7 @@ export function RequirementForm({
   onSubmit,
   onDraftChange,
   onSaved,
+  children,
 }: RequirementFormProps): ReactElement {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -121,9 +124,7 @@ export function RequirementForm({
       isScrollable
       className="gap-5"
     >
-      {restoredValues && (
-        <Banner tone="neutral" icon="document-text-outline" message="Continuing your draft" />
-      )}
+      {children}
       <RequirementFields control={control} />
       <DiscardChangesSheet hasChanges={hasChanges} onDiscard={() => onDraftChange?.(null)} />
     </Screen>

@@ -4,12 +4,12 @@ import { DiscardChangesSheet } from '../../../components/DiscardChangesSheet';
 import { OfflineBanner } from '../../../components/states/OfflineBanner';
 import { Banner } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/device';
-import { useInitialDraft } from '../../../hooks/draft';
+import { useDraftActions, useInitialDraft } from '../../../hooks/draft';
 import { useIsAtListingLimit, useListingSubmission } from '../../../hooks/listingSubmission';
 import { usePushPermissionRequest } from '../../../hooks/push';
 import type { ScreenProps } from '../../../navigation/routes';
 import { FAILURE_MESSAGES } from '../../../text/failureMessages';
-import { DiscardDraftSheet } from './DiscardDraftSheet';
+import { ResumedDraftBanner } from '../ResumedDraftBanner';
 import { DraftSaveFailureBanner, DraftSaveLabel } from './DraftSaveStatus';
 import { ListingWizard } from './ListingWizard';
 import { useDraftAutosave } from './useDraftAutosave';
@@ -32,7 +32,7 @@ function DraftWizard({ onOpenMyListings, onDiscarded }: DraftWizardProps): React
   const isAtLimit = useIsAtListingLimit(listingId);
   const isOffline = useIsOffline();
   const requestPushPermission = usePushPermissionRequest();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { discardDraft } = useDraftActions();
 
   useDraftAutosave(listingId, wizard);
   usePendingPublishNotice(submission.isPending);
@@ -40,6 +40,11 @@ function DraftWizard({ onOpenMyListings, onDiscarded }: DraftWizardProps): React
     onOpenMyListings();
     requestPushPermission();
   });
+
+  function startOver(): void {
+    discardDraft();
+    onDiscarded();
+  }
 
   const limitBanner = isAtLimit && (
     <Banner
@@ -63,19 +68,9 @@ function DraftWizard({ onOpenMyListings, onDiscarded }: DraftWizardProps): React
       >
         <DraftSaveFailureBanner />
         {!wizard.isLastStep && limitBanner}
-        {isResumed && wizard.step === initialDraft.step && (
-          <Banner
-            tone="neutral"
-            icon="document-text-outline"
-            message="Continuing your draft"
-            action={{ label: 'Start over', onPress: () => setIsConfirmingDiscard(true) }}
-          />
+        {isResumed && wizard.step === initialDraft.step && !submission.isPending && (
+          <ResumedDraftBanner onDiscard={startOver} />
         )}
-        <DiscardDraftSheet
-          isOpen={isConfirmingDiscard}
-          onClose={() => setIsConfirmingDiscard(false)}
-          onDiscarded={onDiscarded}
-        />
       </ListingWizard>
       <DiscardChangesSheet
         hasChanges={picker.importingCount > 0}
