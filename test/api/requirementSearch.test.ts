@@ -13,11 +13,11 @@ import fc from 'fast-check';
 import { toRequirementData } from '../../dev/factories/documentData';
 import { seedUser } from '../../dev/factories/documents';
 import { buildRequirement } from '../../dev/factories/values';
-import { admin } from '../support/admin';
-import { closeAllBackends, connectAs } from '../support/clients';
-import { allocateTestCity } from '../support/testCity';
+import { closeAllBackends, connectToServerAs } from '../support/clients';
+import { setUpTestServer } from '../support/testServer';
 
 const SEED = 20_270_108;
+const server = setUpTestServer();
 const EXCLUDED_USER_ID = 'excluded-user';
 /** With MAX_RADIUS_KM added, a search still reaches no post of an adjacent test city. */
 const MAX_OFFSET_MILLIDEGREES = 100;
@@ -102,19 +102,18 @@ const getSortedIds = (posts) => posts.map((post) => post.id).sort();
 const getPublishTimes = (posts) => posts.map((post) => post.publishedAt);
 
 afterEach(closeAllBackends);
-afterAll(() => admin.firestore.terminate());
 
 test('paged search equals brute force: the same requirements, newest first, each once', async () => {
-  const { center } = await allocateTestCity();
-  const backend = await connectAs(await seedUser(admin));
+  const center = { name: 'Bengaluru', city: 'Bengaluru', lat: 12.97, lng: 77.59 };
+  const backend = connectToServerAs(server, await seedUser(server));
   const requirements = fc.sample(fc.noBias(createRequirementArbitrary(center)), {
     seed: SEED,
     numRuns: 200,
   });
-  const batch = admin.firestore.batch();
+  const batch = server.firestore.batch();
   for (const requirement of requirements) {
     batch.set(
-      admin.firestore.doc(getRequirementPath(requirement.id)),
+      server.firestore.doc(getRequirementPath(requirement.id)),
       toRequirementData(requirement),
     );
   }

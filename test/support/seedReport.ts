@@ -4,9 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { toDocumentData } from '../../dev/factories/documentData';
 import { admin } from './admin';
 
-/** Writes an open user report on `listing`. */
-export async function seedReport(listing: Listing, { evidence = {}, ...overrides } = {}) {
-  const report: Report = {
+/** An open user report on `listing`. */
+export function buildReport(listing: Listing, { evidence = {}, ...overrides } = {}): Report {
+  return {
     id: randomUUID(),
     source: 'user',
     reporterId: randomUUID(),
@@ -30,6 +30,10 @@ export async function seedReport(listing: Listing, { evidence = {}, ...overrides
     resolvedAt: null,
     ...overrides,
   };
+}
+
+export async function seedReport(listing: Listing, overrides = {}) {
+  const report = buildReport(listing, overrides);
   await admin.firestore.doc(`reports/${report.id}`).set(toDocumentData(report));
   return report;
 }
