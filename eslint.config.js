@@ -102,4 +102,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['test/**/*.test.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'jest',
+          property: 'mock',
+          message: 'The files of a batch share their modules. Mock in test/support/setup*.ts.',
+        },
+        { property: 'only', message: 'It would skip every other test of the batch.' },
+      ],
+    },
+  },
 ]);

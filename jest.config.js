@@ -18,16 +18,15 @@ const transformIgnorePatterns = [
 ];
 
 function createTransform(platform) {
-  const options = {
-    configFile: require.resolve('./mobile/babel.config.js'),
-    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
-  };
-  return { '\\.[jt]sx?$': ['babel-jest', options] };
+  return { '\\.[jt]sx?$': ['<rootDir>/test/support/babelTransformer.js', { platform }] };
 }
 
 function createNodeProject(displayName, testPatterns) {
   return {
     displayName,
+    // Names the project's caches, which its batches in jest.batched.config.js then share.
+    id: displayName,
+    clearMocks: true,
     testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
     transform: createTransform('ios'),
     transformIgnorePatterns,
@@ -59,7 +58,6 @@ function createAppProject(platform, testPatterns) {
 
 module.exports = {
   globalSetup: '<rootDir>/test/support/compileStyles.js',
-  testSequencer: '<rootDir>/test/support/projectSequencer.js',
   testTimeout: 90_000,
   // Tests spend much of their time waiting for the emulators, so two cores also get two workers.
   maxWorkers: Math.min(Math.max(2, availableParallelism() - 1), MAX_WORKER_COUNT),
@@ -73,7 +71,10 @@ module.exports = {
     },
     {
       ...createNodeProject('server', ['test/{functions,rules}/**/*.test.ts']),
-      setupFilesAfterEnv: ['<rootDir>/test/support/setupIndexCheck.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/setupServer.ts',
+        '<rootDir>/test/support/setupIndexCheck.ts',
+      ],
     },
     createAppProject('ios', ['test/{acceptance,api,screens}/**/!(*.android).test.{ts,tsx}']),
     createAppProject('android', ['test/acceptance/**/*.test.tsx', 'test/**/*.android.test.tsx']),

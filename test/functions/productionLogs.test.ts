@@ -7,8 +7,6 @@ import { buildCallablePayloads } from './support/callablePayloads';
 import { PERSONAL_TEXT, seedPopulatedAccount } from './support/populatedAccount';
 import { requestSentCode } from './support/signIn';
 
-jest.mock('firebase-functions/logger');
-
 const LOG_METHODS = ['debug', 'log', 'info', 'warn', 'error'] as const;
 const server = setUpTestServer();
 

@@ -39,6 +39,7 @@ async function sendFirestoreRequest(request: Request, init) {
 globalThis.fetch = (input, init) =>
   input instanceof Request ? sendFirestoreRequest(input, init) : sendRequest(input, init);
 
+beforeEach(listenerCleanup.removeAllListeners);
 afterAll(listenerCleanup.removeAllListeners);
 
 // WebChannel leaves timeouts pending after deleteApp(). An unreferenced timer lets Jest exit.

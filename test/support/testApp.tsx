@@ -109,7 +109,5 @@ export function setUpTestApp() {
     setNetworkDown(false);
   });
 
-  afterAll(() => admin.firestore.terminate());
-
   return app;
 }

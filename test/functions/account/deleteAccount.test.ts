@@ -15,8 +15,6 @@ import { setUpTestServer } from '../../support/testServer';
 import { seedPopulatedAccount } from '../support/populatedAccount';
 import { signIn } from '../support/signIn';
 
-jest.mock('firebase-functions/logger');
-
 const server = setUpTestServer();
 let account;
 

@@ -11,8 +11,6 @@ import { PERSONAL_TEXT, seedPopulatedAccount } from '../support/populatedAccount
 import { readReports } from '../support/reports';
 import { signIn } from '../support/signIn';
 
-jest.mock('firebase-functions/logger');
-
 const DELETION_TIME = Date.now();
 const PURGE_TIME = DELETION_TIME + PURGE_DELAY_DAYS * DAY_MS;
 const server = setUpTestServer();

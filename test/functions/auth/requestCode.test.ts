@@ -15,8 +15,6 @@ import { setUpTestServer } from '../../support/testServer';
 import { expectRefusal, getCallOutcome } from '../support/refusals';
 import { requestSentCode } from '../support/signIn';
 
-jest.mock('firebase-functions/logger');
-
 const EMAIL = 'seeker@example.com';
 const START_TIME = Date.parse('2027-03-01T10:00:00Z');
 const server = setUpTestServer();

@@ -7,8 +7,6 @@ import { getConversationRef, readConversation, seedThread } from '../support/con
 import { getPushes, updateSettings } from '../support/pushes';
 import { expectRefusal } from '../support/refusals';
 
-jest.mock('firebase-functions/logger');
-
 const server = setUpTestServer();
 let seeker, owner, conversationId, messageCount;
 

@@ -7,8 +7,6 @@ import { setUpTestServer } from '../../support/testServer';
 import { getPushes, seedPushUser, updateSettings } from '../support/pushes';
 import { expectRefusal } from '../support/refusals';
 
-jest.mock('firebase-functions/logger');
-
 const token = { platform: 'ios', value: 'a1b2c3' };
 const push = {
   title: 'Ananya Rao',
@@ -18,8 +16,6 @@ const push = {
 };
 
 const server = setUpTestServer();
-
-beforeEach(() => jest.clearAllMocks());
 
 async function readPushToken(user) {
   return (await server.firestore.doc(getSettingsPath(user.id)).get()).get('pushToken');

@@ -7,15 +7,12 @@ import { QUERY_PAGE_SIZE } from '../../../functions/src/core/pagination';
 import { setUpTestServer } from '../../support/testServer';
 import { getPushes, seedPushUser, updateSettings } from '../support/pushes';
 
-jest.mock('firebase-functions/logger');
-
 const KORAMANGALA = { name: 'Koramangala', city: 'Bengaluru', lat: 12.935, lng: 77.625 };
 
 const server = setUpTestServer();
 let seeker;
 
 beforeEach(async () => {
-  jest.clearAllMocks();
   seeker = await seedPushUser(server);
 });
 

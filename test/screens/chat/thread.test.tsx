@@ -25,8 +25,6 @@ import {
   sendText,
 } from './chatFixtures';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-
 const app = setUpTestApp();
 
 function tapPush(conversationId: string) {

@@ -83,7 +83,7 @@ test.each([
   ['Decline', 'Visit declined'],
 ])('%s announces "%s" with no toast over the card', async (buttonName, expected) => {
   await openProposedVisit();
-  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
   await pressButton(buttonName);
 

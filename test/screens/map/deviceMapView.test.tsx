@@ -24,6 +24,8 @@ function renderMap(props = {}) {
   return { mapRef, switchToDarkTheme: () => screen.rerender(buildElement('dark')) };
 }
 
+afterEach(() => jest.mocked(useColorScheme).mockReturnValue('light'));
+
 test('a theme change remounts the map at its last region', () => {
   const { switchToDarkTheme } = renderMap();
   const lightMap = screen.getByLabelText(MAP_LABEL);

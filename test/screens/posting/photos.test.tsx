@@ -61,7 +61,6 @@ test.each([
     await app.launchAsNewUser();
     await fillWizard(app);
     app.device.photoService.denySource(source);
-    jest.mocked(Linking.openSettings).mockClear();
 
     await pressButton(deniedLabel);
     await pressButton('Open Settings');

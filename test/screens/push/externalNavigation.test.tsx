@@ -159,7 +159,7 @@ describe('a listing link', () => {
 
   test('opens in the running app, which ignores a malformed one', async () => {
     const listing = await app.seedListing({ description: DESCRIPTION });
-    const { mock } = jest.mocked(Linking.addEventListener).mockClear();
+    const { mock } = jest.mocked(Linking.addEventListener);
     const openUrl = (url) => act(() => mock.calls.forEach(([, listener]) => listener({ url })));
     await app.launchAsNewUser();
 

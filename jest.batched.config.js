@@ -1,0 +1,42 @@
+// The configuration of `npm test`. Jest loads the app and the SDKs again for each test file, and V8
+// compiles them again, so here each project runs its files as one batch.
+const { globSync } = require('tinyglobby');
+
+// A memory limit would make Jest start a worker in spite of --runInBand.
+const { projects, workerIdleMemoryLimit, ...sharedOptions } = require('./jest.config');
+
+const [unit, server, ios, android] = projects;
+
+function listTestPaths(project) {
+  const patterns = project.testMatch.map((pattern) => pattern.replace('<rootDir>/', ''));
+  return globSync(patterns, { cwd: __dirname }).sort();
+}
+
+function createBatch(displayName, project, testPaths = listTestPaths(project)) {
+  return {
+    ...project,
+    displayName,
+    testMatch: ['<rootDir>/test/support/batch.ts'],
+    globals: { BATCH_TEST_PATHS: testPaths },
+  };
+}
+
+// Jest starts concurrent tests when their batch starts, where they would overlap other files.
+const RACES_PATH = 'test/functions/transactionRaces.test.ts';
+const serverPaths = listTestPaths(server).filter((path) => path !== RACES_PATH);
+const iosPaths = listTestPaths(ios);
+const middleIndex = Math.floor(iosPaths.length / 2);
+
+module.exports = {
+  ...sharedOptions,
+  testSequencer: '<rootDir>/test/support/projectSequencer.js',
+  projects: [
+    // First, so that one process runs it while the other fills the Babel cache with the app.
+    createBatch('server', server, serverPaths),
+    createBatch('races', server, [RACES_PATH]),
+    createBatch('ios-1', ios, iosPaths.slice(0, middleIndex)),
+    createBatch('ios-2', ios, iosPaths.slice(middleIndex)),
+    createBatch('android', android),
+    unit,
+  ],
+};
