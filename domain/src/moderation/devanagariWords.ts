@@ -130,11 +130,15 @@ const ROMANIZED_WORDS = new Map(
     spellings.split(' ').map((spelling) => [spelling, romanizedWord] as const),
   ),
 );
-/** In any other position, पे means "at", दो means "two", and न urges instead of negating. */
 const CONTEXTUAL_WORDS: [pattern: RegExp, romanizedWord: string][] = [
-  [/(?<=^| )पे(?= कर| कीजि)/g, 'pay'],
-  [/(?<=(?:दे|कर|भेज|डाल) )दो(?![\u0900-\u0963])/g, 'do'],
-  [/(?<= )न(?= (?:कर|दे|भेज|बता))/g, 'mat'],
+  // Elsewhere it means "at".
+  [/(?<=^| )पे(?= (?:कर|करो|करें|करना|करके|करिए|कीजिए)(?![\u0900-\u0963]))/g, 'pay'],
+  // Elsewhere it means "two".
+  [/(?<=(?:^| )(?:दे|कर|भेज|डाल) )दो(?![\u0900-\u0963])/g, 'do'],
+  // Elsewhere it urges, and does not negate.
+  [/(?<= )ना?(?= (?:कर|दे|भेज|बता))/g, 'mat'],
+  // "Near". Elsewhere it can be an entry pass.
+  [/पास(?= में| ही)/g, 'paas'],
 ];
 const DEVANAGARI_WORD = /[\u0900-\u0963]+/g;
 /** The chandrabindu, the anusvara and the nukta. */
