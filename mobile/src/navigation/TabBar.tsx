@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CountBadge, Gradient, Icon, PressableArea, Text, type IconName } from '../components/ui';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '../components/ui/useTabBarInset';
@@ -13,6 +13,9 @@ const TAB_ICONS: Record<string, { active: IconName; inactive: IconName }> = {
   Chats: { active: 'chatbubbles', inactive: 'chatbubbles-outline' },
   Me: { active: 'person', inactive: 'person-outline' },
 };
+
+/** In a narrower window, five labels need the space of the side margins. */
+const MIN_FULL_MARGIN_WIDTH = 360;
 
 interface TabProps {
   name: string;
@@ -86,11 +89,12 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const bottom = useTabBarOffset();
   useToastClearance(bottom + TAB_BAR_HEIGHT);
+  const marginClass = useWindowDimensions().width < MIN_FULL_MARGIN_WIDTH ? 'mx-1.5' : 'mx-4';
 
   return (
     <View
       role="tablist"
-      className="absolute mx-4 flex-row rounded-full border border-border bg-surface px-1 shadow-floating"
+      className={`absolute flex-row rounded-full border border-border bg-surface px-1 shadow-floating ${marginClass}`}
       style={{ bottom, left: insets.left, right: insets.right, minHeight: TAB_BAR_HEIGHT }}
     >
       {state.routes.map((route, index) => (
