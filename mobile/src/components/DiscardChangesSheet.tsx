@@ -11,14 +11,18 @@ import { ConfirmationSheet } from './ui';
 
 interface DiscardChangesSheetProps {
   hasChanges: boolean;
+  title?: string;
   message?: string;
+  confirmLabel?: string;
   onDiscard?: () => void;
 }
 
 /** While `hasChanges` is true, asks before any way of leaving the screen. */
 export function DiscardChangesSheet({
   hasChanges,
+  title = 'Discard your changes?',
   message = 'What you changed here has not been saved.',
+  confirmLabel = 'Discard changes',
   onDiscard,
 }: DiscardChangesSheetProps): ReactElement {
   const navigation = useNavigation();
@@ -39,9 +43,9 @@ export function DiscardChangesSheet({
   return (
     <ConfirmationSheet
       isOpen={pendingAction !== null}
-      title="Discard your changes?"
+      title={title}
       message={message}
-      confirmLabel="Discard changes"
+      confirmLabel={confirmLabel}
       cancelLabel="Keep editing"
       onConfirm={discardChanges}
       onClose={() => setPendingAction(null)}

@@ -1,12 +1,13 @@
 import { MAX_LISTING_PHOTOS } from '@barsati/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { PickerFailureBanner } from '../../../../components/photos/PickerFailureBanner';
-import { Field, Icon, PressableArea, Skeleton, Text } from '../../../../components/ui';
+import { Field, Icon, PressableArea, Text } from '../../../../components/ui';
 import type { ListingSubmission } from '../../../../hooks/listingSubmission';
 import { useFieldProps } from '../../../../hooks/forms';
 import type { PhotoPicker } from '../../../../hooks/photos';
+import { useThemeColors } from '../../../../theme';
 import type { ListingForm } from '../useListingWizard';
 import { PhotoMenuSheet } from './PhotoMenuSheet';
 import { PhotoTile } from './PhotoTile';
@@ -32,6 +33,7 @@ export interface PhotosFieldProps {
 
 export function PhotosField({ form, picker, submission }: PhotosFieldProps): ReactElement {
   const { value: photoKeys, onChange, error } = useFieldProps(form.control, 'photos');
+  const colors = useThemeColors();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const canAddPhotos = photoKeys.length + picker.importingCount < MAX_LISTING_PHOTOS;
 
@@ -59,8 +61,13 @@ export function PhotosField({ form, picker, submission }: PhotosFieldProps): Rea
         ))}
         {Array.from({ length: picker.importingCount }, (_, index) => (
           <GridCell key={index}>
-            <View accessible role="progressbar" aria-label="Preparing photo" className="flex-1">
-              <Skeleton className="flex-1 rounded-button" />
+            <View
+              accessible
+              role="progressbar"
+              aria-label="Preparing photo"
+              className="flex-1 items-center justify-center rounded-button bg-fill"
+            >
+              <ActivityIndicator aria-hidden color={colors.primary} />
             </View>
           </GridCell>
         ))}
