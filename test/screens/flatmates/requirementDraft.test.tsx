@@ -9,6 +9,7 @@ import {
   ACTIVE_REQUIREMENTS_AT_LIMIT,
   chooseMoveInDate,
   fillRequiredFields,
+  LIMIT_MESSAGE,
   openForm,
 } from './requirementFixtures';
 
@@ -127,6 +128,19 @@ describe('The requirement draft', () => {
     await restartAndOpenForm();
 
     expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
+  });
+
+  test('is replaced by the limit message after Start over', async () => {
+    const user = await createDraft();
+    await Promise.all(
+      ACTIVE_REQUIREMENTS_AT_LIMIT.map(() => app.seedRequirement({ userId: user.id })),
+    );
+    await restartAndOpenForm();
+
+    await pressButton('Start over');
+    await pressButton('Discard draft');
+
+    expect(await screen.findByText(LIMIT_MESSAGE)).toBeOnTheScreen();
   });
 
   test('shows the error of a past move-in date until the date is changed', async () => {

@@ -1,21 +1,31 @@
+import type { PostType } from '@barsati/domain';
 import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '../../components/ui';
 
+const MESSAGES: Record<PostType, string> = {
+  listing: 'The details and photos that you added to it will be lost.',
+  requirement: 'The details that you added to it will be lost.',
+};
+
 interface DiscardDraftSheetProps {
+  postType: PostType;
   isOpen: boolean;
   onClose: () => void;
   onConfirm: () => void;
 }
 
-export function DiscardDraftSheet(props: DiscardDraftSheetProps): ReactElement {
+export function DiscardDraftSheet({
+  postType,
+  ...sheetProps
+}: DiscardDraftSheetProps): ReactElement {
   return (
     <ConfirmationSheet
       title="Discard your draft?"
-      message="Everything that you added to it will be lost."
+      message={MESSAGES[postType]}
       confirmLabel="Discard draft"
       cancelLabel="Keep draft"
-      {...props}
+      {...sheetProps}
     />
   );
 }

@@ -1,19 +1,33 @@
+import type { PostType } from '@barsati/domain';
 import { useState, type ReactElement } from 'react';
 
 import { Banner } from '../../components/ui';
 import { DiscardDraftSheet } from './DiscardDraftSheet';
 
-export function ResumedDraftBanner({ onDiscard }: { onDiscard: () => void }): ReactElement {
+interface ResumedDraftBannerProps {
+  postType: PostType;
+  /** Hides Start over, because a discard cannot stop a publish. */
+  isPublishing: boolean;
+  onDiscard: () => void;
+}
+
+export function ResumedDraftBanner({
+  postType,
+  isPublishing,
+  onDiscard,
+}: ResumedDraftBannerProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  const startOverAction = { label: 'Start over', onPress: (): void => setIsConfirming(true) };
   return (
     <>
       <Banner
         tone="neutral"
         icon="document-text-outline"
         message="Continuing your draft"
-        action={{ label: 'Start over', onPress: () => setIsConfirming(true) }}
+        action={isPublishing ? undefined : startOverAction}
       />
       <DiscardDraftSheet
+        postType={postType}
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         onConfirm={onDiscard}

@@ -55,6 +55,7 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
         />
       </View>
       <DiscardDraftSheet
+        postType="listing"
         isOpen={isConfirmingDiscard}
         onClose={() => setIsConfirmingDiscard(false)}
         onConfirm={confirmDiscard}

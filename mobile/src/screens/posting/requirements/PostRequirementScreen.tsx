@@ -68,7 +68,13 @@ function DraftForm({ header, onPublished, onDiscarded }: DraftFormProps): ReactE
       onDraftChange={setDraftValues}
       onSaved={onPublished}
     >
-      {restoredValues && !mutation.isLoading && <ResumedDraftBanner onDiscard={startOver} />}
+      {restoredValues && (
+        <ResumedDraftBanner
+          postType="requirement"
+          isPublishing={mutation.isLoading}
+          onDiscard={startOver}
+        />
+      )}
     </RequirementForm>
   );
 }
@@ -102,6 +108,12 @@ export function PostRequirementScreen({
     requestPushPermission();
   }
 
+  function handleDiscarded(): void {
+    setDiscardCount(discardCount + 1);
+    // With no draft, the limit applies again.
+    setIsFormOpen(false);
+  }
+
   const header = <ScreenHeader title="Post Requirement" />;
   if (isFormOpen) {
     return (
@@ -109,7 +121,7 @@ export function PostRequirementScreen({
         key={discardCount}
         header={header}
         onPublished={handlePublished}
-        onDiscarded={() => setDiscardCount(discardCount + 1)}
+        onDiscarded={handleDiscarded}
       />
     );
   }

@@ -68,12 +68,18 @@ function DraftWizard({ onOpenMyListings, onDiscarded }: DraftWizardProps): React
       >
         <DraftSaveFailureBanner />
         {!wizard.isLastStep && limitBanner}
-        {isResumed && wizard.step === initialDraft.step && !submission.isPending && (
-          <ResumedDraftBanner onDiscard={startOver} />
+        {isResumed && wizard.step === initialDraft.step && (
+          <ResumedDraftBanner
+            postType="listing"
+            isPublishing={submission.isPending}
+            onDiscard={startOver}
+          />
         )}
       </ListingWizard>
       <DiscardChangesSheet
         hasChanges={picker.importingCount > 0}
+        title="Leave without these photos?"
+        confirmLabel="Leave"
         message="Some photos are still being added. The rest of your draft is saved."
       />
     </>
