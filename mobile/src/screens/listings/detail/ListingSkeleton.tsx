@@ -13,7 +13,7 @@ export function ListingSkeleton(): ReactElement {
         <Skeleton className="flex-1" />
       </View>
       <View
-        className="gap-3 rounded-t-sheet bg-background px-4 pb-4 pt-6"
+        className="gap-3 rounded-t-sheet bg-background px-4 pb-4 pt-5"
         style={{ marginTop: -CONTENT_OVERLAP }}
       >
         <Skeleton className="h-6 w-4/5 rounded-full" />
@@ -29,6 +29,10 @@ export function ListingSkeleton(): ReactElement {
           <Skeleton className="h-3.5 rounded-full" />
           <Skeleton className="h-3.5 rounded-full" />
           <Skeleton className="h-10 rounded-xl" />
+        </Card>
+        <Card className="flex-row items-center gap-3">
+          <Skeleton className="h-12 w-12 rounded-full" />
+          <Skeleton className="h-4 w-2/5 rounded-full" />
         </Card>
       </View>
     </View>
