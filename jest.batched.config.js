@@ -1,5 +1,5 @@
 // The configuration of `npm test`. Jest loads the app and the SDKs again for each test file, and V8
-// compiles them again, so here each project runs its files as one batch.
+// compiles them again, so here the emulator tests run in batches of many files.
 const { globSync } = require('tinyglobby');
 
 // A memory limit would make Jest start a worker in spite of --runInBand.

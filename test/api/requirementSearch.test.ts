@@ -19,7 +19,6 @@ import { setUpTestServer } from '../support/testServer';
 const SEED = 20_270_108;
 const server = setUpTestServer();
 const EXCLUDED_USER_ID = 'excluded-user';
-/** With MAX_RADIUS_KM added, a search still reaches no post of an adjacent test city. */
 const MAX_OFFSET_MILLIDEGREES = 100;
 
 function createPointArbitrary(center) {
