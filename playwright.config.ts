@@ -17,6 +17,7 @@ const chromiumPath =
 
 export default defineConfig({
   testDir: 'test/browser',
+  globalSetup: './test/browser/support/waitForBundle.ts',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
