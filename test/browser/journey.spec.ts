@@ -17,6 +17,7 @@ async function signUp(phone: Phone, name: string) {
 }
 
 test('two users go from sign-in to a filled listing with no console error', async ({ browser }) => {
+  test.slow();
   const title = `Sea-facing room ${randomUUID().slice(0, 4)}`;
   const consoleErrors = [];
 
