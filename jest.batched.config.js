@@ -30,9 +30,11 @@ const middleIndex = Math.floor(iosPaths.length / 2);
 module.exports = {
   ...sharedOptions,
   testSequencer: '<rootDir>/test/support/projectSequencer.js',
+  // Otherwise a process with one batch lists each of its tests.
+  verbose: false,
   projects: [
-    // First, so that one process runs it while the other fills the Babel cache with the app.
     createBatch('server', server, serverPaths),
+    // Before ios-1, so that it runs while the process of ios-2 fills the Babel cache.
     createBatch('races', server, [RACES_PATH]),
     createBatch('ios-1', ios, iosPaths.slice(0, middleIndex)),
     createBatch('ios-2', ios, iosPaths.slice(middleIndex)),

@@ -17,8 +17,15 @@ const transformIgnorePatterns = [
   ...otherIgnorePatterns,
 ];
 
+/** The app, and the packages that depend on Expo's Babel preset. Sucrase is faster for the rest. */
+const BABEL_PATH_PATTERN =
+  '/(mobile/src|node_modules/(@?react-native(-maps)?|@?expo[^/]*|jest-expo))/.*\\.[jt]sx?$';
+
 function createTransform(platform) {
-  return { '\\.[jt]sx?$': ['<rootDir>/test/support/babelTransformer.js', { platform }] };
+  return {
+    [BABEL_PATH_PATTERN]: ['<rootDir>/test/support/babelTransformer.js', { platform }],
+    '\\.[jt]sx?$': ['@sucrase/jest-plugin', { jsxRuntime: 'automatic', production: true }],
+  };
 }
 
 function createNodeProject(displayName, testPatterns) {
@@ -46,9 +53,11 @@ function createAppProject(platform, testPatterns) {
       '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js',
     },
     resolver: 'react-native-worklets/jest/resolver',
+    globalSetup: '<rootDir>/test/support/compileStyles.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
       '<rootDir>/test/support/setupApp.ts',
+      '<rootDir>/test/support/setupRenderSpeed.ts',
       '<rootDir>/test/support/network.ts',
       '<rootDir>/test/support/xmlHttpRequest.ts',
       '<rootDir>/test/support/setupIndexCheck.ts',
@@ -57,7 +66,6 @@ function createAppProject(platform, testPatterns) {
 }
 
 module.exports = {
-  globalSetup: '<rootDir>/test/support/compileStyles.js',
   testTimeout: 90_000,
   // Tests spend much of their time waiting for the emulators, so two cores also get two workers.
   maxWorkers: Math.min(Math.max(2, availableParallelism() - 1), MAX_WORKER_COUNT),

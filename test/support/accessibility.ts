@@ -4,9 +4,11 @@ import { isHiddenFromAccessibility, screen } from '@testing-library/react-native
 const INPUT_TYPES = ['TextInput', 'RCTSwitch', 'AndroidSwitch', 'RNCSlider'];
 
 function isUnlabelledControl(element) {
+  // Only a host element is a control, and reading `props` walks up the whole tree.
+  if (typeof element.type !== 'string') return false;
   const { type, props } = element;
   const isInput = INPUT_TYPES.includes(type);
-  const isPressable = typeof type === 'string' && Boolean(props.onClick ?? props.onPress);
+  const isPressable = Boolean(props.onClick ?? props.onPress);
   if (!(isInput || isPressable) || props.accessible === false) return false;
 
   const hasRole = isInput || Boolean(props.role ?? props.accessibilityRole);
