@@ -55,6 +55,25 @@ describe('Button', () => {
     expect(onPress).not.toHaveBeenCalled();
   });
 
+  test('calls the onPress of its latest render', async () => {
+    const onPress = jest.fn();
+    renderComponent(<Button label="Publish" onPress={jest.fn()} />);
+    screen.rerender(<Button label="Publish" onPress={onPress} />);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Publish' }));
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not render again for a new onPress', () => {
+    renderComponent(<Button label="Publish" onPress={jest.fn()} />);
+    const initialProps = screen.getByRole('button').props;
+
+    screen.rerender(<Button label="Publish" onPress={jest.fn()} />);
+
+    expect(screen.getByRole('button').props).toBe(initialProps);
+  });
+
   test('resolves its classes to theme values', () => {
     renderComponent(<Button label="Publish" onPress={jest.fn()} />);
 

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useThemeColors } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { PressableArea } from './PressableArea';
 import { Text } from './Text';
 
@@ -30,7 +31,7 @@ interface ButtonProps {
   className?: string;
 }
 
-export function Button({
+export const Button = memoizeControl(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -63,4 +64,4 @@ export function Button({
       </Text>
     </PressableArea>
   );
-}
+});

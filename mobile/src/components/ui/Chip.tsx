@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { PressableArea } from './PressableArea';
 import { Text } from './Text';
 
@@ -15,7 +16,7 @@ interface ChipProps {
   isRemovable?: boolean;
 }
 
-export function Chip({
+export const Chip = memoizeControl(function Chip({
   label,
   onPress,
   icon,
@@ -47,4 +48,4 @@ export function Chip({
       </View>
     </PressableArea>
   );
-}
+});

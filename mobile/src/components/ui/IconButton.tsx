@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { ColorToken } from '../../theme';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { PressableArea } from './PressableArea';
 
 const VARIANTS = {
@@ -31,7 +32,7 @@ interface IconButtonProps {
   className?: string;
 }
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButton({
   icon,
   label,
   onPress,
@@ -63,4 +64,4 @@ export function IconButton({
       />
     </PressableArea>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
@@ -95,7 +95,7 @@ const DRAWINGS = {
 
 export type IllustrationName = keyof typeof DRAWINGS;
 
-export function Illustration({
+export const Illustration = memo(function Illustration({
   name,
   size,
 }: {
@@ -119,4 +119,4 @@ export function Illustration({
       </Svg>
     </View>
   );
-}
+});

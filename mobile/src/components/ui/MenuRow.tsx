@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { memoizeControl } from './memoizeControl';
 import { PressableArea } from './PressableArea';
 import { Text } from './Text';
 import type { Tone } from './tones';
@@ -20,7 +21,7 @@ interface MenuRowProps {
   isDisabled?: boolean;
 }
 
-export function MenuRow({
+export const MenuRow = memoizeControl(function MenuRow({
   icon,
   label,
   onPress,
@@ -59,4 +60,4 @@ export function MenuRow({
       {hasChevron && <Icon name="chevron-forward" color="muted" size={18} />}
     </PressableArea>
   );
-}
+});

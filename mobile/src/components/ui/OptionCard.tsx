@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { memoizeControl } from './memoizeControl';
 import { PressableArea } from './PressableArea';
 import { Text } from './Text';
 
@@ -14,7 +15,7 @@ interface OptionCardProps {
   onPress: () => void;
 }
 
-export function OptionCard({
+export const OptionCard = memoizeControl(function OptionCard({
   icon,
   label,
   description,
@@ -45,4 +46,4 @@ export function OptionCard({
       />
     </PressableArea>
   );
-}
+});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Field } from './Field';
 import { Icon, type IconName } from './Icon';
 import { InputBorder } from './InputBorder';
+import { memoizeControl } from './memoizeControl';
 import { PressableArea } from './PressableArea';
 import { Text } from './Text';
 
@@ -19,7 +20,7 @@ interface SelectFieldProps {
   className?: string;
 }
 
-export function SelectField({
+export const SelectField = memoizeControl(function SelectField({
   value,
   placeholder,
   onPress,
@@ -49,4 +50,4 @@ export function SelectField({
       </PressableArea>
     </Field>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
@@ -13,7 +13,12 @@ interface TagProps {
   className?: string;
 }
 
-export function Tag({ label, tone = 'neutral', icon, className = '' }: TagProps): ReactElement {
+export const Tag = memo(function Tag({
+  label,
+  tone = 'neutral',
+  icon,
+  className = '',
+}: TagProps): ReactElement {
   const { backgroundClass, color } = TONES[tone];
   return (
     <View
@@ -25,4 +30,4 @@ export function Tag({ label, tone = 'neutral', icon, className = '' }: TagProps)
       </Text>
     </View>
   );
-}
+});

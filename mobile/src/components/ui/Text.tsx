@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useThemeColors, type ColorToken } from '../../theme';
@@ -22,7 +22,7 @@ interface TextProps extends Omit<NativeTextProps, 'style'> {
   color?: ColorToken;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'foreground',
   className = '',
@@ -36,4 +36,4 @@ export function Text({
       {...textProps}
     />
   );
-}
+});
