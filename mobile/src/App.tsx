@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import type { InitialState } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -16,9 +17,10 @@ import { fonts } from './theme';
 interface AppProps {
   services: Services;
   store: AppStore;
+  initialNavigationState?: InitialState;
 }
 
-export function App({ services, store }: AppProps): ReactElement | null {
+export function App({ services, store, initialNavigationState }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ ...fonts, ...Ionicons.font });
   if (!areFontsLoaded && fontError === null) return null;
 
@@ -29,7 +31,7 @@ export function App({ services, store }: AppProps): ReactElement | null {
           <OwnProfileProvider>
             <UiProvider>
               <StatusBar style="auto" />
-              <RootNavigator />
+              <RootNavigator initialState={initialNavigationState} />
             </UiProvider>
           </OwnProfileProvider>
         </StoreProvider>

@@ -8,6 +8,7 @@ import { createFakePhonePushService } from '../../dev/fakes/fakePhonePushService
 import { App } from '../../mobile/src/App';
 import { deviceViews } from '../../mobile/src/services/views/deviceViews';
 import { baseApi } from '../../mobile/src/store/endpoints/baseApi';
+import { selectSessionStage } from '../../mobile/src/store/slices/session';
 import { startStore } from '../../mobile/src/store/store';
 import { createFakeDeviceStatus } from '../fakes/fakeDeviceStatus';
 import { createFakeGeocoder } from '../fakes/fakeGeocoder';
@@ -17,7 +18,9 @@ import { createFakeShareService } from '../fakes/fakeShareService';
 import { admin } from './admin';
 import { closeAllBackends, openBackend } from './clients';
 import { setNetworkDown } from './network';
+import { buildStackState, type Route } from './stackState';
 import { allocateTestCity, type TestCity } from './testCity';
+import { waitForState } from './waitForState';
 
 function createTestApp(city: TestCity) {
   /** These outlast a restart, as the phone does. */
@@ -32,20 +35,32 @@ function createTestApp(city: TestCity) {
   };
   let stopProcess = async () => {};
 
-  /** Starts the app, after signing `user` in when one is given. Resolves to its backend. */
-  async function launch(user?: { id: string }) {
+  /**
+   * Starts the app, after signing `user` in when one is given. Resolves to its backend. With
+   * `routes`, it opens on that stack, which saves rendering the screens that lead there.
+   */
+  async function launch(user?: { id: string }, routes?: Route[]) {
     const { backend, closeBackend } = openBackend(getReactNativePersistence(AsyncStorage), 'phone');
     if (user) await backend.auth.signIn(await admin.auth.createCustomToken(user.id));
     const services = { ...device, backend, supportEmail: DEV_SUPPORT_EMAIL };
     const { store, rootTask } = startStore(services);
-    const { unmount } = render(<App services={services} store={store} />);
+    let renderedApp;
     stopProcess = async () => {
       rootTask.cancel();
-      unmount();
+      renderedApp?.unmount();
       // Aborts the open requests, as the end of a process would.
       store.dispatch(baseApi.util.resetApiState());
       await closeBackend();
     };
+    // The navigator has these screens only once the profile has loaded.
+    if (routes) await waitForState(store, (state) => selectSessionStage(state) === 'ready');
+    renderedApp = render(
+      <App
+        services={services}
+        store={store}
+        initialNavigationState={routes && buildStackState(routes)}
+      />,
+    );
     return backend;
   }
 
@@ -54,21 +69,27 @@ function createTestApp(city: TestCity) {
     device,
     launch,
     kill: () => stopProcess(),
-    async restart() {
+    async restart(routes?: Route[]) {
       await stopProcess();
-      return launch();
+      return launch(undefined, routes);
     },
     /** Continues as `user` on a new install. */
-    async switchUser(user: { id: string }) {
+    async switchUser(user: { id: string }, routes?: Route[]) {
       await stopProcess();
       await AsyncStorage.clear();
-      return launch(user);
+      return launch(user, routes);
     },
     /** Seeds a user, starts the app as that user and waits for the Listings tab. */
     async launchAsNewUser(overrides = {}) {
       const user = await seedUser(admin, overrides);
       await launch(user);
       await screen.findByText(/^Hi, /);
+      return user;
+    },
+    /** Seeds a user, and starts the app as that user on the stack `routes`. */
+    async launchAt(routes: Route[], overrides = {}) {
+      const user = await seedUser(admin, overrides);
+      await launch(user, routes);
       return user;
     },
     setOffline(isOffline: boolean) {

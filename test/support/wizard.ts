@@ -1,5 +1,12 @@
+import { toDraftValues } from '@barsati/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
+import { seedUser } from '../../dev/factories/documents';
+import { buildListing } from '../../dev/factories/values';
+import { WIZARD_STEPS, type WizardStep } from '../../mobile/src/store/slices/draft';
+import { admin } from './admin';
 import { enterText, pressButton, pressRadio } from './interactions';
 import type { setUpTestApp } from './testApp';
 
@@ -57,6 +64,25 @@ export async function fillWizard(
   await completeTermsStep(stepValues);
   await addPhotos(app, sampleNames);
   await enterText('Title', title);
+}
+
+/** Starts the app as a new user, on a stored draft that lacks only photos. */
+export async function launchWizardAtStep(app: TestApp, step: WizardStep) {
+  const user = await seedUser(admin);
+  const { lat, lng } = app.city.koramangala;
+  const values = toDraftValues(buildListing({ photos: [] }), { lat, lng, address: '' });
+  const draft = { listingId: randomUUID(), step, values, publishAttemptCount: 0 };
+  await AsyncStorage.setItem(`v1/${user.id}/draft`, JSON.stringify(draft));
+  await app.launch(user, ['MyListings', 'PostListing']);
+  await waitForStep(WIZARD_STEPS.indexOf(step) + 1);
+  return user;
+}
+
+/** Starts the app as a new user, on the last step of a draft that can be published. */
+export async function launchCompleteWizard(app: TestApp, sampleNames = ['bedroom-1']) {
+  const user = await launchWizardAtStep(app, 'photos');
+  await addPhotos(app, sampleNames);
+  return user;
 }
 
 export async function publishDraft() {

@@ -1,4 +1,8 @@
-import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type InitialState,
+} from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useState, type ReactElement } from 'react';
 
@@ -9,7 +13,11 @@ import { RootStack } from './RootStack';
 import type { RootStackParamList } from './routes';
 import { useExternalNavigation } from './useExternalNavigation';
 
-export function RootNavigator(): ReactElement | null {
+export function RootNavigator({
+  initialState,
+}: {
+  initialState?: InitialState;
+}): ReactElement | null {
   const stage = useAppSelector(selectSessionStage);
   const profile = useAppSelector(selectProfile);
   const theme = useNavigationTheme();
@@ -24,7 +32,12 @@ export function RootNavigator(): ReactElement | null {
 
   if (stage === 'starting') return null;
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} onReady={handleReady}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      initialState={initialState}
+      onReady={handleReady}
+    >
       <RootStack stage={stage} isModerator={profile?.isModerator ?? false} />
     </NavigationContainer>
   );

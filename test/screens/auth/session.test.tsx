@@ -96,8 +96,7 @@ describe('Edit Profile', () => {
   let user;
 
   beforeEach(async () => {
-    user = await app.launchAsNewUser({ lifestyleTags: ['veg'] });
-    await openMeRow('Edit Profile');
+    user = await app.launchAt(['Me', 'EditProfile'], { lifestyleTags: ['veg'] });
   });
 
   test('shows the saved name on the Me tab', async () => {

@@ -41,6 +41,13 @@ export async function openThread(otherUserName: string) {
   await screen.findByRole('button', { name: 'Chat menu' });
 }
 
+/** Starts the app as `user` on a thread, with no screen under it. */
+export async function launchThread(app, user: { id: string }, conversationId: string) {
+  const backend = await app.launch(user, [{ name: 'ChatThread', params: { conversationId } }]);
+  await screen.findByRole('button', { name: 'Chat menu' });
+  return backend;
+}
+
 export async function sendText(text: string) {
   await enterText('Message', text);
   await pressButton('Send');

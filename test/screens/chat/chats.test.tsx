@@ -51,8 +51,7 @@ async function seedManyChats(roomOverrides: (userId: string) => object = () => (
 }
 
 test('the filters find a chat beyond the first page, and All pages to it', async () => {
-  await app.launch(await seedManyChats());
-  await openTab('Chats');
+  await app.launch(await seedManyChats(), ['Chats']);
 
   for (const filterName of ['Unread', 'My posts']) {
     await pressText(filterName);
@@ -91,9 +90,8 @@ test('the tab total counts unseen visits beyond the first page', async () => {
 test('a conversation with no message is not listed', async () => {
   const { seeker, listing } = await seedParticipants(app);
   await seedConversation(admin, listing, seeker.id);
-  await app.launch(seeker);
 
-  await openTab('Chats');
+  await app.launch(seeker, ['Chats']);
 
   expect(await screen.findByText('Start by messaging a listing')).toBeOnTheScreen();
 });
@@ -101,7 +99,7 @@ test('a conversation with no message is not listed', async () => {
 test('a start with no network shows the stored chats, names and messages', async () => {
   const { seeker, owner, conversationId } = await seedChat(app);
   await seedMessages(admin, conversationId, owner.id, ['Come on Saturday']);
-  await app.launch(seeker);
+  await app.launch(seeker, ['Chats']);
   await openThread('Meera Nair');
   await app.waitForStoredText(seeker, 'threads', 'Come on Saturday');
   await app.waitForStoredText(seeker, 'conversations', 'Meera Nair');

@@ -4,13 +4,13 @@ import { screen } from '@testing-library/react-native';
 import { admin } from '../../support/admin';
 import { pressButton, pressLink } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
-import { findMessage, openThread, seedChat } from './chatFixtures';
+import { findMessage, launchThread, openThread, seedChat } from './chatFixtures';
 
 const app = setUpTestApp();
 
 test("the post's Chat button returns to the thread that opened the post", async () => {
   const { seeker, listing } = await seedChat(app);
-  await app.launch(seeker);
+  await app.launch(seeker, ['Chats']);
   await openThread('Meera Nair');
   await pressLink(new RegExp(`^${listing.title}`));
   await pressButton('Chat');
@@ -28,9 +28,10 @@ test('sends the current address after an edit of the listing', async () => {
     await screen.findByRole('button', { name: 'Send address', disabled: false });
     await pressButton('Send address');
   }
-  const { owner, listing } = await seedChat(app, { listing: { address: '7 Rose Lane' } });
-  await app.launch(owner);
-  await openThread('Ananya Rao');
+  const { owner, listing, conversationId } = await seedChat(app, {
+    listing: { address: '7 Rose Lane' },
+  });
+  await launchThread(app, owner, conversationId);
   await sendAddress();
   await admin.firestore.doc(getListingLocationPath(listing.id)).update({ address: '9 Lake Road' });
 

@@ -18,6 +18,7 @@ import { readDocument } from '../../support/readDocuments';
 import { setUpTestApp } from '../../support/testApp';
 import {
   findMessage,
+  launchThread,
   openThread,
   readConversation,
   seedChat,
@@ -34,8 +35,7 @@ function tapPush(conversationId: string) {
 async function openSeekerThread(receivedBodies: string[] = []) {
   const chat = await seedChat(app);
   await seedMessages(admin, chat.conversationId, chat.owner.id, receivedBodies);
-  await app.launch(chat.seeker);
-  await openThread('Meera Nair');
+  await launchThread(app, chat.seeker, chat.conversationId);
   return chat;
 }
 
@@ -83,7 +83,9 @@ test('a message that arrives in the background is marked read only on return', a
 });
 
 test('the open-thread lease is held only while the thread is visible', async () => {
-  const { seeker, conversationId } = await openSeekerThread();
+  const { seeker, conversationId } = await seedChat(app);
+  await app.launch(seeker, ['Chats']);
+  await openThread('Meera Nair');
   const readSettings = () => readDocument(admin, getSettingsPath(seeker.id));
   const waitForLease = (openConversationId: string | null) =>
     waitFor(async () => expect(await readSettings()).toMatchObject({ openConversationId }));
@@ -114,12 +116,14 @@ test('a keystroke renders no message row', async () => {
 });
 
 test('typed text outlasts leaving the thread and a restart', async () => {
-  const { seeker } = await openSeekerThread();
+  const { seeker } = await seedChat(app);
+  await app.launch(seeker, ['Chats']);
+  await openThread('Meera Nair');
   await enterText('Message', 'Half a thought');
   await pressButton('Go back');
   await app.waitForStoredText(seeker, 'composerTexts', 'Half a thought');
 
-  await app.restart();
+  await app.restart(['Chats']);
   await openThread('Meera Nair');
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
@@ -163,9 +167,10 @@ test('a refused message can be deleted', async () => {
 });
 
 test("the header opens the other user's profile", async () => {
-  const { seeker } = await seedChat(app, { owner: { bio: 'I cook most evenings.' } });
-  await app.launch(seeker);
-  await openThread('Meera Nair');
+  const { seeker, conversationId } = await seedChat(app, {
+    owner: { bio: 'I cook most evenings.' },
+  });
+  await launchThread(app, seeker, conversationId);
 
   await pressLink('Meera Nair, view profile');
 
@@ -173,10 +178,9 @@ test("the header opens the other user's profile", async () => {
 });
 
 test('the summary of a removed post says so, and opens nothing', async () => {
-  const { seeker } = await seedChat(app, { listing: { status: 'hidden' } });
-  await app.launch(seeker);
+  const { seeker, conversationId } = await seedChat(app, { listing: { status: 'hidden' } });
 
-  await openThread('Meera Nair');
+  await launchThread(app, seeker, conversationId);
 
   expect(screen.getByRole('link', { name: /No longer available/ })).toBeDisabled();
 });
@@ -203,7 +207,7 @@ test("other users' conversation shows as unavailable", async () => {
 test('a deleted user shows as "Deleted user" and cannot be replied to', async () => {
   const { seeker, owner } = await seedChat(app);
   await admin.firestore.doc(getProfilePath(owner.id)).update({ name: '', deletedAt: new Date() });
-  await app.launch(seeker);
+  await app.launch(seeker, ['Chats']);
 
   await openThread('Deleted user');
 

@@ -9,7 +9,7 @@ import { pressButton } from '../../support/interactions';
 import { buildBodies, seedMessages } from '../../support/messages';
 import { setUpTestApp } from '../../support/testApp';
 import { setUpTestServer } from '../../support/testServer';
-import { findMessage, openThread, seedChat } from './chatFixtures';
+import { findMessage, launchThread, openThread, seedChat } from './chatFixtures';
 
 const app = setUpTestApp();
 const server = setUpTestServer();
@@ -26,7 +26,7 @@ async function openLongThread() {
   const bodies = buildBodies('Message', MESSAGE_PAGE_SIZE + 1);
   await seedConversation(server, listing, seeker.id);
   await seedMessages(server, conversationId, seeker.id, bodies);
-  const backend = await app.launch(seeker);
+  const backend = await app.launch(seeker, ['Chats']);
   backend.messages = connectToServerAs(server, seeker).messages;
   await openThread(owner.name);
   return findMessage('Sent', bodies.at(-1));
@@ -59,11 +59,10 @@ test('after scrolling up, a button returns to the latest message', async () => {
 });
 
 test('the post summary is hidden while the keyboard is open', async () => {
-  const { seeker, listing } = await seedChat(app);
+  const { seeker, listing, conversationId } = await seedChat(app);
   setKeyboardVisibility(true);
-  await app.launch(seeker);
 
-  await openThread('Meera Nair');
+  await launchThread(app, seeker, conversationId);
 
   expect(screen.queryByText(listing.title)).not.toBeOnTheScreen();
 });

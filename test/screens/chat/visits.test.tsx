@@ -7,10 +7,11 @@ import { seedBlock } from '../../../dev/factories/documents';
 import { admin } from '../../support/admin';
 import { connectAs } from '../../support/clients';
 import { dropNextResponse } from '../../support/dropNextResponse';
-import { openTab, pressButton, pressLink } from '../../support/interactions';
+import { pressButton, pressLink } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
 import {
   findMessage,
+  launchThread,
   openThread,
   readConversation,
   seedChat,
@@ -35,40 +36,48 @@ async function chooseVisitTime(startsAt: number) {
   }
 }
 
-/** Launches the app as the seeker, to whom the owner has proposed a visit. */
-async function launchWithProposal() {
+/** A chat in which the owner has proposed a visit. */
+async function seedProposal() {
   const { seeker, owner, listing, conversationId } = await seedChat(app);
   const ownerBackend = await connectAs(owner);
   const proposeAsOwner = (startsAt: number) =>
     ownerBackend.callFunction('proposeVisit', { conversationId, visitId: randomUUID(), startsAt });
   await proposeAsOwner(getVisitTime(2));
-  const backend = await app.launch(seeker);
   const readVisit = async () => (await readConversation(conversationId)).visit;
   async function respondAsOwner(status: string) {
     const visitId = (await readVisit()).id;
     await ownerBackend.callFunction('setVisitStatus', { conversationId, visitId, status });
   }
   const deleteListing = () => ownerBackend.callFunction('deleteListing', { listingId: listing.id });
-  return { seeker, owner, backend, proposeAsOwner, respondAsOwner, readVisit, deleteListing };
+  return {
+    seeker,
+    owner,
+    conversationId,
+    proposeAsOwner,
+    respondAsOwner,
+    readVisit,
+    deleteListing,
+  };
 }
 
 async function openProposedVisit() {
-  const proposal = await launchWithProposal();
-  await openThread('Meera Nair');
-  return proposal;
+  const proposal = await seedProposal();
+  const backend = await launchThread(app, proposal.seeker, proposal.conversationId);
+  return { ...proposal, backend };
 }
 
 test("a proposal shows in the tab's badge and on its chat's row", async () => {
-  await launchWithProposal();
+  const { seeker } = await seedProposal();
 
-  await openTab('Chats');
+  await app.launch(seeker, ['Chats']);
 
   expect(await screen.findByRole('tab', { name: 'Chats, 1 unread' })).toBeOnTheScreen();
   expect(await screen.findByLabelText(/, Visit proposed, .*, 1 unread$/)).toBeOnTheScreen();
 });
 
 test("opening the thread clears the proposal's badge", async () => {
-  const { readVisit } = await launchWithProposal();
+  const { seeker, readVisit } = await seedProposal();
+  await app.launch(seeker, ['Chats']);
   await screen.findByRole('tab', { name: 'Chats, 1 unread' });
 
   await openThread('Meera Nair');
@@ -202,23 +211,24 @@ test('the thread of a deleted listing offers no proposal', async () => {
 });
 
 test('a cancellation that arrived while the thread was closed shows in it offline', async () => {
-  const { seeker, respondAsOwner } = await openProposedVisit();
+  const { seeker, respondAsOwner } = await seedProposal();
+  await app.launch(seeker, ['Chats']);
+  await openThread('Meera Nair');
   await app.waitForStoredText(seeker, 'threads', 'proposed');
   await pressButton('Go back');
   await respondAsOwner('cancelled');
   await app.waitForStoredText(seeker, 'conversations', 'cancelled');
 
   app.setOffline(true);
-  await app.restart();
+  await app.restart(['Chats']);
   await openThread('Meera Nair');
 
   expect(screen.getByText('Cancelled')).toBeOnTheScreen();
 });
 
 test('the owner sends the private address after confirming it and the recipient', async () => {
-  const { owner } = await seedChat(app, { listing: { address: '7 Rose Lane' } });
-  await app.launch(owner);
-  await openThread('Ananya Rao');
+  const { owner, conversationId } = await seedChat(app, { listing: { address: '7 Rose Lane' } });
+  await launchThread(app, owner, conversationId);
 
   await pressButton('Chat menu');
   await pressButton('Send the address');

@@ -5,7 +5,6 @@ import { seedBlock, seedUser } from '../../../dev/factories/documents';
 import { admin } from '../../support/admin';
 import {
   enterText,
-  openMeRow,
   openTab,
   pressButton,
   pressCheckbox,
@@ -22,11 +21,7 @@ async function seedSeeker(name: string, overrides = {}, profileOverrides = {}) {
   return app.seedRequirement({ userId: user.id, ...overrides });
 }
 
-async function openFlatmates(viewerOverrides = {}) {
-  const viewer = await app.launchAsNewUser(viewerOverrides);
-  await openTab('Flatmates');
-  return viewer;
-}
+const openFlatmates = (viewerOverrides = {}) => app.launchAt(['Flatmates'], viewerOverrides);
 
 function getCardNames() {
   return screen
@@ -51,8 +46,7 @@ describe('Flatmates tab', () => {
     });
     await seedSeeker('Kabir');
 
-    await app.launch(viewer);
-    await openTab('Flatmates');
+    await app.launch(viewer, ['Flatmates']);
 
     await waitForCards(['Kabir']);
   });
@@ -213,9 +207,8 @@ test('People looking nearby lists those who fit the distance, rent, type and gen
   await seedSeeker('Low budget', { gender: 'female', budgetMax: 11_999 });
   await seedSeeker('Other type', { gender: 'female', propertyType: 'pg' });
   await seedSeeker('Distant', { gender: 'female', localities: [app.city.whitefield] });
-  await app.launch(owner);
+  await app.launch(owner, ['MyListings']);
 
-  await openMeRow('My Listings');
   await pressButton('People looking nearby');
 
   await waitForCards(['Ishita']);

@@ -23,7 +23,7 @@ describe('Post Requirement', () => {
     const coordinates = { lat: whitefield.lat + 0.008, lng: whitefield.lng };
     app.device.locationService.requestPosition.mockResolvedValue({ coordinates });
     mockMapCamera();
-    const user = await app.launchAsNewUser({ settings: { budgetMin: 6000, budgetMax: 9000 } });
+    const user = await app.launchAt(['Map'], { settings: { budgetMin: 6000, budgetMax: 9000 } });
     await openMap();
     await pressButton('Use my location');
     await screen.findByText('Whitefield');
@@ -85,7 +85,7 @@ describe('Post Requirement', () => {
   });
 
   test('keeps typed text offline, and asks before discarding it', async () => {
-    await openForm(app);
+    await openForm(app, ['MyRequirements', 'PostRequirement']);
     await enterText('Note (optional)', 'Near the metro');
     app.setOffline(true);
     expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
@@ -97,8 +97,7 @@ describe('Post Requirement', () => {
   });
 
   test('opens offline before own requirements have loaded, and publishes after a reconnect', async () => {
-    await app.launchAsNewUser({ settings: { budgetMin: 6000, budgetMax: 9000 } });
-    await openTab('Flatmates');
+    await app.launchAt(['Flatmates'], { settings: { budgetMin: 6000, budgetMax: 9000 } });
     app.setOffline(true);
     await pressButton('Post a requirement');
     await fillRequiredFields();

@@ -2,7 +2,7 @@ import { DAY_MS, getCalendarDate } from '@barsati/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, openMeRow, openTab, pressButton, pressRadio } from '../../support/interactions';
+import { enterText, pressButton, pressRadio } from '../../support/interactions';
 import { stallNetwork } from '../../support/network';
 import { setUpTestApp } from '../../support/testApp';
 import {
@@ -25,21 +25,12 @@ describe('The requirement draft', () => {
 
   async function createDraft() {
     const user = await openForm(app);
-    await fillRequiredFields();
     await enterText('Note (optional)', NOTE);
     await app.waitForStoredText(user, 'requirementDraft', NOTE);
     return user;
   }
 
-  async function restartAndOpenMyRequirements() {
-    await app.restart();
-    await openMeRow('My Requirements');
-  }
-
-  async function restartAndOpenForm() {
-    await restartAndOpenMyRequirements();
-    await pressButton('Post a requirement');
-  }
+  const restartAndOpenForm = () => app.restart(['PostRequirement']);
 
   test('restores incomplete and invalid input after a restart', async () => {
     const user = await openForm(app);
@@ -55,6 +46,7 @@ describe('The requirement draft', () => {
 
   test('is removed by a publish', async () => {
     const user = await createDraft();
+    await fillRequiredFields();
 
     await pressButton('Publish');
 
@@ -76,6 +68,7 @@ describe('The requirement draft', () => {
   test('offers no Start over while it is being published', async () => {
     await createDraft();
     await restartAndOpenForm();
+    await fillRequiredFields();
     const startOverButton = await screen.findByRole('button', { name: 'Start over' });
     stallNetwork();
 
@@ -86,7 +79,7 @@ describe('The requirement draft', () => {
 
   test('is removed by Discard, also with no edit since the restart', async () => {
     const user = await createDraft();
-    await restartAndOpenForm();
+    await app.restart(['MyRequirements', 'PostRequirement']);
     await screen.findByDisplayValue(NOTE);
 
     await pressButton('Go back');
@@ -109,8 +102,7 @@ describe('The requirement draft', () => {
     const user = await createDraft();
     const { requirementId } = await readDraft(user);
     await app.seedRequirement({ id: requirementId, userId: user.id });
-    await app.restart();
-    await openTab('Flatmates');
+    await app.restart(['Flatmates']);
 
     await pressButton('Post a requirement');
 
@@ -159,7 +151,8 @@ describe('The requirement draft', () => {
   test('is neither read nor changed by Edit Requirement', async () => {
     const user = await createDraft();
     await app.seedRequirement({ userId: user.id, note: 'Published note' });
-    await restartAndOpenMyRequirements();
+    await app.restart(['Me']);
+    await pressButton('My Requirements');
 
     await pressButton('Edit');
     await screen.findByDisplayValue('Published note');
@@ -172,9 +165,9 @@ describe('The requirement draft', () => {
 
   test('makes sign-out ask first', async () => {
     await createDraft();
-    await app.restart();
+    await app.restart(['Me']);
 
-    await openMeRow('Sign out');
+    await pressButton('Sign out');
 
     expect(await screen.findByText('This discards your draft requirement.')).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { seedUser } from '../../../dev/factories/documents';
 import { admin } from '../../support/admin';
-import { openMeRow, openTab, pressButton } from '../../support/interactions';
+import { pressButton } from '../../support/interactions';
 
 export const LIMIT_MESSAGE = /at most 3 active requirements/;
 export const ACTIVE_REQUIREMENTS_AT_LIMIT = Array.from(
@@ -16,19 +16,15 @@ export async function openMyRequirements(app, requirementOverrides: object[] = [
   await Promise.all(
     requirementOverrides.map((overrides) => app.seedRequirement({ userId: user.id, ...overrides })),
   );
-  await app.launch(user);
-  await openMeRow('My Requirements');
+  await app.launch(user, ['MyRequirements']);
   return user;
 }
 
-export async function openForm(app) {
-  const user = await app.launchAsNewUser({
+export function openForm(app, routes = ['PostRequirement']) {
+  return app.launchAt(routes, {
     lifestyleTags: ['veg'],
     settings: { budgetMin: 6000, budgetMax: 9000 },
   });
-  await openTab('Flatmates');
-  await pressButton('Post a requirement');
-  return user;
 }
 
 export async function chooseMoveInDate(dayOffset: number) {

@@ -13,8 +13,7 @@ const OFFLINE_MESSAGE = "You're offline. Connect to change alerts.";
 async function openSavedWithAlert(overrides = {}) {
   const user = await seedUser(admin);
   await seedSavedSearch(admin, { userId: user.id, center: app.city.whitefield, ...overrides });
-  await app.launch(user);
-  await openMeRow('Saved');
+  await app.launch(user, ['Saved']);
 }
 
 test('an alert from the empty state is listed under Saved', async () => {

@@ -21,10 +21,10 @@ async function launchWithListing(overrides = {}) {
 const pressCard = () => pressLink(new RegExp(`^${TITLE}`));
 
 async function openListing(overrides = {}) {
-  const seeded = await launchWithListing(overrides);
-  await pressCard();
+  const listing = await app.seedListing({ title: TITLE, ...overrides });
+  const user = await app.launchAt([{ name: 'ListingDetail', params: { listingId: listing.id } }]);
   await screen.findByText("What you'll pay");
-  return seeded;
+  return { listing, user };
 }
 
 test('totals the monthly and the move-in cost', async () => {

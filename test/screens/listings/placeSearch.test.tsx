@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, openMeRow, pressButton } from '../../support/interactions';
+import { enterText, pressButton } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
 
 const app = setUpTestApp();
@@ -18,8 +18,7 @@ test.each([
 });
 
 test('a city search in Tamil asks for English letters', async () => {
-  await app.launchAsNewUser();
-  await openMeRow('Edit Profile');
+  await app.launchAt(['EditProfile']);
   await pressButton('Where are you looking or renting out?');
 
   await enterText('Search cities', 'சென்னை');

@@ -14,11 +14,10 @@ import { setUpTestApp } from '../../support/testApp';
 
 const app = setUpTestApp();
 
-async function openSaved(listingIds: string[]) {
+async function openSaved(listingIds: string[], routes = ['Saved']) {
   const user = await seedUser(admin);
   await seedSavedListings(admin, user.id, listingIds);
-  await app.launch(user);
-  await openMeRow('Saved');
+  await app.launch(user, routes);
   return user;
 }
 
@@ -94,7 +93,7 @@ test('a save that timed out but reached the server shows as saved', async () => 
 
 test('a start with no network shows the stored saves, and refuses a change', async () => {
   const listing = await app.seedListing();
-  const user = await openSaved([listing.id]);
+  const user = await openSaved([listing.id], ['Listings', 'Saved']);
   await screen.findByText(listing.title);
   await app.waitForStoredText(user, 'savedListingIds', listing.id);
   await app.waitForStoredText(user, 'searchResults', listing.id);
@@ -167,7 +166,7 @@ test.each([
 );
 
 test('opening Saved shows a save that another phone made after the start', async () => {
-  const user = await openSaved([randomUUID()]);
+  const user = await openSaved([randomUUID()], ['Me', 'Saved']);
   await screen.findByText('No longer available');
   await pressButton('Go back');
   await seedSavedListings(admin, user.id, [randomUUID()]);

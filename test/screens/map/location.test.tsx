@@ -21,7 +21,7 @@ async function requestLocation(result) {
 
 beforeEach(async () => {
   mockMapCamera();
-  await app.launchAsNewUser();
+  await app.launchAt(['Map']);
   await openMap();
 });
 

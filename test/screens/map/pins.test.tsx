@@ -1,10 +1,12 @@
 import { MAX_MAP_LISTINGS, MAX_MAP_SPAN_DEGREES } from '@barsati/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { seedBlock, seedUser } from '../../../dev/factories/documents';
+import { seedBlock, seedListing, seedUser } from '../../../dev/factories/documents';
 import { admin } from '../../support/admin';
+import { connectToServerAs } from '../../support/clients';
 import { pressButton, pressCheckbox, pressLink } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
+import { setUpTestServer } from '../../support/testServer';
 import {
   dragMap,
   findPin,
@@ -27,7 +29,8 @@ const waitForReply = () =>
 
 /** Resolves after the first reply. `fetchSpy` records the map's later requests. */
 async function launchMap(user?: { id: string }) {
-  const { listings } = await app.launch(user ?? (await seedUser(admin)));
+  // On another tab, so that the spy precedes the map's first request.
+  const { listings } = await app.launch(user ?? (await seedUser(admin)), ['Chats']);
   const { fetchListingPage } = listings;
   const fetchSpy = jest.spyOn(listings, 'fetchListingPage');
   await openMap();
@@ -188,16 +191,24 @@ test('a burst of moves queries only the last region', async () => {
   expect(fetchSpy.mock.calls[0][0].bounds.minLat).toBeGreaterThan(app.city.center.lat);
 });
 
-test('says so when the viewport has more than MAX_MAP_LISTINGS', async () => {
-  // Outside the radius of the Listings tab, which would render a card for each listing.
-  const point = { lat: app.city.center.lat + 0.22, lng: app.city.center.lng + 0.22 };
-  await Promise.all(Array.from({ length: MAX_MAP_LISTINGS + 1 }, () => app.seedListing(point)));
-  await launchMap();
+describe('a viewport with more than MAX_MAP_LISTINGS', () => {
+  // The listings are in this project, where no trigger fires.
+  const server = setUpTestServer();
 
-  dragMap(point);
+  test('says so', async () => {
+    const { lat, lng } = app.city.koramangala;
+    await Promise.all(
+      Array.from({ length: MAX_MAP_LISTINGS + 1 }, () => seedListing(server, { lat, lng })),
+    );
+    const { listings } = connectToServerAs(server, await seedUser(server));
+    const { fetchSpy } = await launchMap();
+    fetchSpy.mockImplementation(listings.fetchListingPage);
 
-  expect(await screen.findByText('Newest 60 places. Zoom in for more.')).toBeOnTheScreen();
-  expect(queryPin('60 places')).toBeOnTheScreen();
+    dragMap({ lat, lng });
+
+    expect(await screen.findByText('Newest 60 places. Zoom in for more.')).toBeOnTheScreen();
+    expect(queryPin('60 places')).toBeOnTheScreen();
+  });
 });
 
 test('asks to zoom in, with no query, over MAX_MAP_SPAN_DEGREES', async () => {

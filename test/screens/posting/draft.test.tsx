@@ -6,13 +6,12 @@ import { dropNextResponse } from '../../support/dropNextResponse';
 import { enterText, openMeRow, pressButton } from '../../support/interactions';
 import { stallNetwork } from '../../support/network';
 import { setUpTestApp } from '../../support/testApp';
-import { fillWizard, publishDraft, waitForStep } from '../../support/wizard';
+import { fillWizard, launchCompleteWizard, publishDraft, waitForStep } from '../../support/wizard';
 
 const app = setUpTestApp();
 
 test('closing the wizard during a publish says that it continues', async () => {
-  await app.launchAsNewUser();
-  await fillWizard(app);
+  await launchCompleteWizard(app);
   jest.spyOn(app.device.photoService, 'uploadFile').mockReturnValue(new Promise(() => {}));
   await pressButton('Publish');
   await screen.findByLabelText('Uploading photo');
@@ -23,15 +22,13 @@ test('closing the wizard during a publish says that it continues', async () => {
 });
 
 test('a resumed draft whose date has passed can be published', async () => {
-  const user = await app.launchAsNewUser();
-  await fillWizard(app);
+  const user = await launchCompleteWizard(app);
   await screen.findByText('Draft saved');
   await app.kill();
   const pastDraft = { values: { availableFrom: '2020-01-15' } };
   await AsyncStorage.mergeItem(`v1/${user.id}/draft`, JSON.stringify(pastDraft));
-  await app.launch();
+  await app.launch(user, ['PostListing']);
 
-  await pressButton('Post a listing');
   await pressButton('Publish');
 
   expect(await screen.findByText('1 of 5 active')).toBeOnTheScreen();
@@ -48,8 +45,7 @@ test('opening and closing the wizard leaves no draft', async () => {
 });
 
 test('shows a failed save of the draft, and saves it on Try again', async () => {
-  await app.launchAsNewUser();
-  await pressButton('Post a listing');
+  await app.launchAt(['PostListing']);
   const flatOption = await screen.findByRole('radio', { name: 'Flat' });
 
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full'));
@@ -61,10 +57,9 @@ test('shows a failed save of the draft, and saves it on Try again', async () => 
 });
 
 test('a resumed draft offers no Start over while it is being published', async () => {
-  await app.launchAsNewUser();
-  await fillWizard(app);
+  await launchCompleteWizard(app);
   await pressButton('Close');
-  await pressButton('Post a listing');
+  await pressButton('Continue draft');
   const startOverButton = await screen.findByRole('button', { name: 'Start over' });
   stallNetwork();
 
@@ -74,10 +69,9 @@ test('a resumed draft offers no Start over while it is being published', async (
 });
 
 test('Start over asks, and then discards the draft and its photo files', async () => {
-  const user = await app.launchAsNewUser();
-  await fillWizard(app);
+  const user = await launchCompleteWizard(app);
   await pressButton('Close');
-  await pressButton('Post a listing');
+  await pressButton('Continue draft');
 
   await pressButton('Start over');
   await pressButton('Discard draft');
@@ -99,8 +93,7 @@ test("sign-out removes the account's photo files", async () => {
 });
 
 test('a publish that is repeated after a lost reply leaves one listing with the later edit', async () => {
-  const user = await app.launchAsNewUser();
-  await fillWizard(app, { title: 'First title' });
+  const user = await launchCompleteWizard(app);
   dropNextResponse('publishListing');
   await pressButton('Publish');
   await screen.findByText(/^We couldn't reach Barsati/);

@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { seedUser } from '../../../dev/factories/documents';
 import { admin } from '../../support/admin';
-import { enterText, openMeRow, pressButton, pressRadio } from '../../support/interactions';
+import { enterText, pressButton, pressRadio } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
-import { addPhotos, advanceToStep, fillWizard, publishDraft } from '../../support/wizard';
+import { addPhotos, advanceToStep, launchCompleteWizard, publishDraft } from '../../support/wizard';
 
 const PAST_DATE = '2020-01-15';
 
@@ -16,8 +16,7 @@ async function openMyListings(...listingOverrides: object[]) {
   const [listing] = await Promise.all(
     listingOverrides.map((overrides) => app.seedListing({ ownerId: owner.id, ...overrides })),
   );
-  const backend = await app.launch(owner);
-  await openMeRow('My Listings');
+  const backend = await app.launch(owner, ['MyListings']);
   return { listing, backend };
 }
 
@@ -110,8 +109,7 @@ test('Edit saves a listing whose date has passed, and leaves the draft alone', a
 });
 
 test('Edit saves a listing that was just published', async () => {
-  await app.launchAsNewUser();
-  await fillWizard(app);
+  await launchCompleteWizard(app);
   await publishDraft();
 
   await pressButton('Edit');

@@ -7,14 +7,19 @@ import { admin } from '../../support/admin';
 import { connectAs } from '../../support/clients';
 import { openMeRow, pressButton } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
-import { addPhotos, fillWizard, getPhotoCount, publishDraft } from '../../support/wizard';
+import {
+  addPhotos,
+  fillWizard,
+  getPhotoCount,
+  launchCompleteWizard,
+  publishDraft,
+} from '../../support/wizard';
 
 const app = setUpTestApp();
 
 test('publishes the photos in the chosen order, and then removes their local files', async () => {
-  const user = await app.launchAsNewUser();
+  const user = await launchCompleteWizard(app, ['bedroom-1', 'living-1', 'kitchen-1']);
   const { photoService } = app.device;
-  await fillWizard(app, { sampleNames: ['bedroom-1', 'living-1', 'kitchen-1'] });
   const [bedroomKey, livingKey, kitchenKey] = photoService.listLocalKeys(user.id);
 
   await pressButton('Photo 3');
@@ -29,8 +34,7 @@ test('publishes the photos in the chosen order, and then removes their local fil
 });
 
 test('keeps 10 photos when the picker returns more', async () => {
-  await app.launchAsNewUser();
-  await fillWizard(app);
+  await launchCompleteWizard(app);
   app.device.photoService.selectSamples(Array(MAX_LISTING_PHOTOS).fill('living-1'));
 
   await pressButton('Gallery');
@@ -41,8 +45,7 @@ test('keeps 10 photos when the picker returns more', async () => {
 });
 
 test('closing the wizard asks while a photo is still being compressed', async () => {
-  await app.launchAsNewUser();
-  await fillWizard(app);
+  await launchCompleteWizard(app);
   jest.spyOn(app.device.photoService, 'importPhoto').mockReturnValue(new Promise(() => {}));
   await pressButton('Gallery');
   await screen.findByRole('button', { name: 'Publish', disabled: true });
@@ -58,8 +61,7 @@ test.each([
 ] as const)(
   'a denied $source links to Settings and leaves $otherLabel usable',
   async ({ source, deniedLabel, otherLabel }) => {
-    await app.launchAsNewUser();
-    await fillWizard(app);
+    await launchCompleteWizard(app);
     app.device.photoService.denySource(source);
 
     await pressButton(deniedLabel);
@@ -93,8 +95,7 @@ describe('when Android kills the app behind the camera', () => {
   });
 
   test('a profile photo goes to the profile, although the wizard opens first', async () => {
-    await app.launchAsNewUser();
-    await openMeRow('Edit Profile');
+    await app.launchAt(['EditProfile']);
     await pressButton('Add photo');
 
     await restartDuringPick('Take a photo');
@@ -107,8 +108,7 @@ describe('when Android kills the app behind the camera', () => {
 });
 
 test('a tap retries a failed upload, and Publish repeats it after the server has removed it', async () => {
-  const user = await app.launchAsNewUser();
-  await fillWizard(app);
+  const user = await launchCompleteWizard(app);
   const [photoKey] = app.device.photoService.listLocalKeys(user.id);
   const uploadSpy = jest.spyOn(app.device.photoService, 'uploadFile');
   uploadSpy.mockRejectedValue(new Error('The connection was reset'));
@@ -125,9 +125,8 @@ test('a tap retries a failed upload, and Publish repeats it after the server has
 });
 
 test('adds a profile photo, removes it, and restores it with Undo', async () => {
-  await app.launchAsNewUser();
+  await app.launchAt(['EditProfile']);
   app.device.photoService.selectSamples(['study-1']);
-  await openMeRow('Edit Profile');
 
   await pressButton('Add photo');
   await pressButton('Choose from gallery');
@@ -142,12 +141,11 @@ test('adds a profile photo, removes it, and restores it with Undo', async () => 
 });
 
 test('says why a profile photo was refused, and saves it on Try again', async () => {
-  await app.launchAsNewUser();
+  await app.launchAt(['EditProfile']);
   app.device.photoService.selectSamples(['study-1']);
   jest
     .spyOn(app.device.photoService, 'uploadFile')
     .mockResolvedValueOnce({ status: 429, body: '{"reason":"daily_limit_reached"}' });
-  await openMeRow('Edit Profile');
 
   await pressButton('Add photo');
   await pressButton('Take a photo');

@@ -11,21 +11,16 @@ import {
   completeBasicsStep,
   completeLocationStep,
   completeTermsStep,
+  launchWizardAtStep,
   publishDraft,
 } from '../../support/wizard';
 
 const app = setUpTestApp();
 
-async function openTermsStep() {
-  await app.launchAsNewUser();
-  await pressButton('Post a listing');
-  await completeBasicsStep();
-  await completeLocationStep();
-}
+const openTermsStep = () => launchWizardAtStep(app, 'terms');
 
 test('Next names each missing choice', async () => {
-  await app.launchAsNewUser();
-  await pressButton('Post a listing');
+  await app.launchAt(['PostListing']);
   await pressRadio('Flat');
 
   await pressButton('Next');
@@ -35,8 +30,7 @@ test('Next names each missing choice', async () => {
 });
 
 test('publishes the optional details, and an empty deposit as 0', async () => {
-  const user = await app.launchAsNewUser();
-  await pressButton('Post a listing');
+  const user = await app.launchAt(['PostListing']);
   await pressButton('More details (optional)');
   for (const label of ['Shared', '3', 'I live here', '2 BHK', 'Attached']) await pressRadio(label);
   await completeBasicsStep({ occupancy: 'Shared' });
@@ -71,8 +65,7 @@ test('publishes the optional details, and an empty deposit as 0', async () => {
 });
 
 test('a dropped pin suggests the nearest locality and clears the missing-pin error', async () => {
-  await app.launchAsNewUser();
-  await pressButton('Post a listing');
+  await app.launchAt(['PostListing']);
   await completeBasicsStep();
   await pressButton('Next');
   await screen.findByText('Set the pin on the map');
@@ -92,8 +85,7 @@ test('a dropped pin suggests the nearest locality and clears the missing-pin err
 test('the iOS back swipe is disabled only while the pin picker is open', async () => {
   const isBackSwipeEnabled = () =>
     screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled;
-  await app.launchAsNewUser();
-  await pressButton('Post a listing');
+  await app.launchAt(['PostListing']);
   await completeBasicsStep();
 
   await pressButton('Drop a pin on the map');
@@ -139,7 +131,9 @@ test('step 3 compares the typed rent with similar listings nearby', async () => 
 });
 
 test('a card says "No extra charges" when the poster chose that', async () => {
-  await openTermsStep();
+  await app.launchAt(['Listings', 'PostListing']);
+  await completeBasicsStep();
+  await completeLocationStep();
   await pressCheckbox('No extra charges');
   await completeTermsStep();
   await addPhotos(app, ['bedroom-1']);

@@ -7,7 +7,7 @@ import { admin } from '../../support/admin';
 import { openMeRow, pressButton } from '../../support/interactions';
 import { signInWithCode } from '../../support/signIn';
 import { setUpTestApp } from '../../support/testApp';
-import { openThread, seedChat, sendText } from '../chat/chatFixtures';
+import { launchThread, seedChat, sendText } from '../chat/chatFixtures';
 
 const app = setUpTestApp();
 
@@ -24,13 +24,13 @@ const waitForRegistration = (user) => waitForSettings(user, { pushToken: getPush
 
 async function launchWithPermission() {
   getPushState().permission = 'granted';
-  const user = await app.launchAsNewUser();
+  const user = await app.launchAt(['Me']);
   await waitForRegistration(user);
   return user;
 }
 
 async function signOut() {
-  await openMeRow('Sign out');
+  await pressButton('Sign out');
   await screen.findByText('Sign in or sign up');
 }
 
@@ -55,9 +55,8 @@ describe('registration', () => {
   });
 
   test('prompts after the first message, and not before', async () => {
-    const { seeker } = await seedChat(app);
-    await app.launch(seeker);
-    await openThread('Meera Nair');
+    const { seeker, conversationId } = await seedChat(app);
+    await launchThread(app, seeker, conversationId);
     expect(getPushState().promptCount).toBe(0);
 
     await sendText('Is there parking?');
@@ -139,8 +138,7 @@ describe('Notification settings', () => {
   });
 
   test('asks for the permission and registers', async () => {
-    const user = await app.launchAsNewUser();
-    await openMeRow('Notification settings');
+    const user = await app.launchAt(['NotificationSettings']);
 
     await pressButton('Turn on notifications');
 
@@ -150,8 +148,7 @@ describe('Notification settings', () => {
 
   test('links to the system settings, and checks the permission again on return', async () => {
     getPushState().permission = 'denied';
-    const user = await app.launchAsNewUser();
-    await openMeRow('Notification settings');
+    const user = await app.launchAt(['NotificationSettings']);
 
     await pressButton('Open phone settings');
     app.setForeground(false);

@@ -27,8 +27,8 @@ async function openOwnerProfile() {
 async function openBlockedUsers(blockedId: string) {
   const user = await seedUser(admin);
   await seedBlock(admin, { blockerId: user.id, blockedId });
-  await app.launch(user);
-  await openMeRow('Blocked users');
+  await app.launch(user, ['Me']);
+  await pressButton('Blocked users');
 }
 
 describe('public profile', () => {

@@ -6,7 +6,7 @@ import { DEV_SUPPORT_EMAIL } from '../../../dev/emulators';
 import { seedUser } from '../../../dev/factories/documents';
 import { deleteDocuments } from '../../../functions/src/account/deleteDocuments';
 import { admin } from '../../support/admin';
-import { openMeRow, pressButton, pressRadio } from '../../support/interactions';
+import { pressButton, pressRadio } from '../../support/interactions';
 import { seedReport } from '../../support/seedReport';
 import { setUpTestApp } from '../../support/testApp';
 
@@ -35,8 +35,8 @@ async function seedReportedListing(reportCount: number, overrides = {}) {
 }
 
 async function openModeration() {
-  await app.launchAsNewUser({ isModerator: true });
-  await openMeRow('Moderation');
+  await app.launchAt(['Me'], { isModerator: true });
+  await pressButton('Moderation');
 }
 
 async function pressFirstButton(name: string) {
@@ -58,8 +58,7 @@ test("Hide post resolves the target's reports, and the owner sees why", async ()
   await screen.findByRole('radio', { name: 'User reports' });
   await waitForResolution();
 
-  await app.switchUser(owner);
-  await openMeRow('My Listings');
+  await app.switchUser(owner, ['MyListings']);
   expect(await screen.findByText(/allows no brokers or brokerage/)).toBeOnTheScreen();
   expect(screen.getByText(DEV_SUPPORT_EMAIL, { exact: false })).toBeOnTheScreen();
 });

@@ -17,8 +17,7 @@ async function seedOwnedListing(overrides = {}) {
 
 async function openListing(description = 'Close to the metro.') {
   const listing = await seedOwnedListing({ description });
-  await app.launchAsNewUser();
-  await pressLink(/Sunny room/);
+  await app.launchAt([{ name: 'ListingDetail', params: { listingId: listing.id } }]);
   await screen.findByText(description);
   return listing;
 }
