@@ -41,10 +41,11 @@ export async function openThread(otherUserName: string) {
   await screen.findByRole('button', { name: 'Chat menu' });
 }
 
-/** Starts the app as `user` on a thread, with no screen under it. */
+/** Starts the app as `user` on a short thread, with no screen under it, and waits for its messages. */
 export async function launchThread(app, user: { id: string }, conversationId: string) {
   const backend = await app.launch(user, [{ name: 'ChatThread', params: { conversationId } }]);
   await screen.findByRole('button', { name: 'Chat menu' });
+  await screen.findByText('Never pay before you visit');
   return backend;
 }
 
