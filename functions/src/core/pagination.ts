@@ -5,11 +5,11 @@ import { finished } from 'node:stream/promises';
 export const QUERY_PAGE_SIZE = 100;
 
 /**
- * Runs `query` once and yields its results in pages. The stream pauses while the caller processes a
- * page, so memory use does not grow with the data.
+ * Runs `query` once and yields its results in pages. The stream reads one page ahead of the caller
+ * and then pauses, so memory use does not grow with the data.
  */
 export async function* readPages(query: Query): AsyncGenerator<QueryDocumentSnapshot[]> {
-  const stream = Readable.from(query.stream());
+  const stream = Readable.from(query.stream(), { highWaterMark: QUERY_PAGE_SIZE });
   const snapshots: AsyncIterable<QueryDocumentSnapshot> = stream.iterator({
     destroyOnReturn: false,
   });

@@ -71,9 +71,9 @@ function claimAlert(
     firestore.doc(getSavedSearchPath(userId, index)),
   );
   return firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(receiptRef)).exists) return false;
+    const [receipt, ...searchSnapshots] = await transaction.getAll(receiptRef, ...searchRefs);
+    if (receipt?.exists) return false;
     const currentTime = getCurrentTime();
-    const searchSnapshots = await transaction.getAll(...searchRefs);
     const dueSearches = selectDueSearches(searchSnapshots, listing, currentTime);
     if (dueSearches.length === 0) return false;
 
