@@ -96,7 +96,7 @@ describe('Edit Profile', () => {
   let user;
 
   beforeEach(async () => {
-    user = await app.launchAt(['Me', 'EditProfile'], { lifestyleTags: ['veg'] });
+    user = await app.launchAsNewUserAt(['Me', 'EditProfile'], { lifestyleTags: ['veg'] });
   });
 
   test('shows the saved name on the Me tab', async () => {
@@ -118,6 +118,29 @@ describe('Edit Profile', () => {
       budgetMax: 9000,
     });
     expect(await readDocument(getProfilePath(user.id))).not.toHaveProperty('budgetMax');
+  });
+
+  test('keeps a budget that arrives after the form has opened', async () => {
+    await admin.firestore.doc(getSettingsPath(user.id)).update({ budgetMax: 9000 });
+    await app.waitForStoredText(user, 'settings', '"budgetMax":9000');
+
+    await pressButton('Save');
+
+    await screen.findByText('Profile saved');
+    expect(await readDocument(getSettingsPath(user.id))).toMatchObject({ budgetMax: 9000 });
+  });
+
+  test('keeps a typed budget as an unsaved change when another one arrives', async () => {
+    await enterText('Maximum budget', '12k');
+
+    await admin.firestore
+      .doc(getSettingsPath(user.id))
+      .update({ budgetMin: 6000, budgetMax: 9000 });
+
+    await screen.findByDisplayValue('6,000');
+    expect(screen.getByLabelText('Maximum budget')).toHaveDisplayValue('12,000');
+    await pressButton('Go back');
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('selecting a habit clears its opposite', async () => {

@@ -42,7 +42,15 @@ export function ProfileForm({ header, onSaved }: ProfileFormProps): ReactElement
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(profileInputSchema),
     mode: 'onTouched',
-    defaultValues: {
+    // Save writes every field, so an unedited field follows the stored value, which can arrive late.
+    resetOptions: {
+      keepDirtyValues: true,
+      keepDirty: true,
+      keepErrors: true,
+      keepTouched: true,
+      keepIsSubmitted: true,
+    },
+    values: {
       name,
       gender,
       occupation: occupation ?? undefined,
