@@ -130,13 +130,15 @@ const ROMANIZED_WORDS = new Map(
     spellings.split(' ').map((spelling) => [spelling, romanizedWord] as const),
   ),
 );
+/** Ends the word, so that a verb's stem does not match the start of another word. */
+const VERB_ENDING = '(?:ो|ओ|े|ए|ये|िए|िये|इए|इये|ना|ने|के)?(?:\u0901|\u0902)?(?![\u0900-\u0963])';
 const CONTEXTUAL_WORDS: [pattern: RegExp, romanizedWord: string][] = [
   // Elsewhere it means "at".
-  [/(?<=^| )पे(?= (?:कर|करो|करें|करना|करके|करिए|कीजिए)(?![\u0900-\u0963]))/g, 'pay'],
+  [new RegExp(`(?<=^| )पे(?= (?:कर|कीज)${VERB_ENDING})`, 'g'), 'pay'],
   // Elsewhere it means "two".
   [/(?<=(?:^| )(?:दे|कर|भेज|डाल) )दो(?![\u0900-\u0963])/g, 'do'],
   // Elsewhere it urges, and does not negate.
-  [/(?<= )ना?(?= (?:कर|दे|भेज|बता))/g, 'mat'],
+  [new RegExp(`(?<= )ना?(?= (?:कर|दे|भेज|बता)${VERB_ENDING})`, 'g'), 'mat'],
   // "Near". Elsewhere it can be an entry pass.
   [/पास(?= में| ही)/g, 'paas'],
 ];

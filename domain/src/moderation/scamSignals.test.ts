@@ -55,6 +55,7 @@ const SCAM_MESSAGES: Record<ScamSignal, string[]> = {
     'Send your card number and CVV for the refund',
     'आपके फोन पर जो ओटीपी आया है वो बताइए',
     'ओटीपी बताओ न',
+    'ओटीपी बताओ ना देर हो रही है',
   ],
   absent_owner: [
     'I am posted abroad and will courier the keys',
