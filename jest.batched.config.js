@@ -5,7 +5,7 @@ const { globSync } = require('tinyglobby');
 // A memory limit would make Jest start a worker in spite of --runInBand.
 const { projects, workerIdleMemoryLimit, ...sharedOptions } = require('./jest.config');
 
-const [unit, server, ios, android] = projects;
+const [unit, server, ios, android, ...otherProjects] = projects;
 
 function listTestPaths(project) {
   const patterns = project.testMatch.map((pattern) => pattern.replace('<rootDir>/', ''));
@@ -40,5 +40,6 @@ module.exports = {
     createBatch('ios-2', ios, iosPaths.slice(middleIndex)),
     createBatch('android', android),
     unit,
+    ...otherProjects,
   ],
 };

@@ -17,9 +17,13 @@ const transformIgnorePatterns = [
   ...otherIgnorePatterns,
 ];
 
-/** The app, and the packages that depend on Expo's Babel preset. Sucrase is faster for the rest. */
+// The app, and the packages that Sucrase cannot compile or that read `process.env.EXPO_OS`.
+// Jest does not adapt the separators of a `transform` pattern to Windows.
 const BABEL_PATH_PATTERN =
-  '/(mobile/src|node_modules/(@?react-native(-maps)?|@?expo[^/]*|jest-expo))/.*\\.[jt]sx?$';
+  '/(mobile/src|node_modules/(@?react-native(-maps)?|@?expo(-[a-z-]+)?|jest-expo))/.*[.][jt]sx?$'.replaceAll(
+    '/',
+    '[/\\\\]',
+  );
 
 function createTransform(platform) {
   return {

@@ -17,6 +17,7 @@ import { fonts } from './theme';
 interface AppProps {
   services: Services;
   store: AppStore;
+  /** The stack to open on. Routes that the session's first stage lacks are dropped. */
   initialNavigationState?: InitialState;
 }
 

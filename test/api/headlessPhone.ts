@@ -9,7 +9,6 @@ import { createFakeDeviceStatus } from '../fakes/fakeDeviceStatus';
 import { createFakePhotoService } from '../fakes/fakePhotoService';
 import { closeAllBackends, connectToServerAs } from '../support/clients';
 import { setNetworkDown } from '../support/network';
-import { waitForState } from '../support/waitForState';
 
 /** The project of `server` has no Auth session and no Functions emulator, so this replaces both. */
 function connectWithSession(server, user: { id: string }, wrapSend) {
@@ -41,10 +40,22 @@ export async function startHeadlessPhone(
   let store;
   let rootTask;
 
+  function waitForState(isExpectedState) {
+    return new Promise<void>((resolve) => {
+      const unsubscribe = store.subscribe(checkState);
+      function checkState() {
+        if (!isExpectedState(store.getState())) return;
+        unsubscribe();
+        resolve();
+      }
+      checkState();
+    });
+  }
+
   function launch() {
     backend = connectWithSession(server, user, wrapSend);
     ({ store, rootTask } = startStore({ ...device, backend }));
-    return waitForState(store, (state) => selectUserId(state) === user.id);
+    return waitForState((state) => selectUserId(state) === user.id);
   }
 
   async function kill() {
@@ -58,13 +69,13 @@ export async function startHeadlessPhone(
   await launch();
   return {
     kill,
-    waitForState: (isExpectedState) => waitForState(store, isExpectedState),
+    waitForState,
     pushService: device.pushService,
     getBackend: () => backend,
     getState: () => store.getState(),
     dispatch: (action) => store.dispatch(action),
     waitForQueueLength: (maxLength: number) =>
-      waitForState(store, (state) => selectQueuedMessages(state).length <= maxLength),
+      waitForState((state) => selectQueuedMessages(state).length <= maxLength),
     queueMessage(conversationId: string, body: string) {
       const message = { id: randomUUID(), senderId: user.id, body, createdAt: Date.now() };
       store.dispatch(messageQueued({ ...message, conversationId }));

@@ -1,3 +1,4 @@
+import { DEFAULT_SETTINGS } from '@barsati/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { getReactNativePersistence } from 'firebase/auth';
@@ -8,7 +9,7 @@ import { createFakePhonePushService } from '../../dev/fakes/fakePhonePushService
 import { App } from '../../mobile/src/App';
 import { deviceViews } from '../../mobile/src/services/views/deviceViews';
 import { baseApi } from '../../mobile/src/store/endpoints/baseApi';
-import { selectSessionStage } from '../../mobile/src/store/slices/session';
+import { selectSessionStage, selectSettings } from '../../mobile/src/store/slices/session';
 import { startStore } from '../../mobile/src/store/store';
 import { createFakeDeviceStatus } from '../fakes/fakeDeviceStatus';
 import { createFakeGeocoder } from '../fakes/fakeGeocoder';
@@ -20,7 +21,14 @@ import { closeAllBackends, openBackend } from './clients';
 import { setNetworkDown } from './network';
 import { buildStackState, type Route } from './stackState';
 import { allocateTestCity, type TestCity } from './testCity';
-import { waitForState } from './waitForState';
+
+/** The navigator needs the profile for its routes, and a form reads the settings when it opens. */
+function waitForAccount(store) {
+  return waitFor(() => {
+    expect(selectSessionStage(store.getState())).toBe('ready');
+    expect(selectSettings(store.getState())).not.toBe(DEFAULT_SETTINGS);
+  });
+}
 
 function createTestApp(city: TestCity) {
   /** These outlast a restart, as the phone does. */
@@ -52,8 +60,7 @@ function createTestApp(city: TestCity) {
       store.dispatch(baseApi.util.resetApiState());
       await closeBackend();
     };
-    // The navigator has these screens only once the profile has loaded.
-    if (routes) await waitForState(store, (state) => selectSessionStage(state) === 'ready');
+    if (routes) await waitForAccount(store);
     renderedApp = render(
       <App
         services={services}
@@ -87,7 +94,7 @@ function createTestApp(city: TestCity) {
       return user;
     },
     /** Seeds a user, and starts the app as that user on the stack `routes`. */
-    async launchAt(routes: Route[], overrides = {}) {
+    async launchAsNewUserAt(routes: Route[], overrides = {}) {
       const user = await seedUser(admin, overrides);
       await launch(user, routes);
       return user;

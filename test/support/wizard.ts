@@ -79,7 +79,7 @@ export async function launchWizardAtStep(app: TestApp, step: WizardStep) {
 }
 
 /** Starts the app as a new user, on the last step of a draft that can be published. */
-export async function launchCompleteWizard(app: TestApp, sampleNames = ['bedroom-1']) {
+export async function launchPublishableDraft(app: TestApp, sampleNames = ['bedroom-1']) {
   const user = await launchWizardAtStep(app, 'photos');
   await addPhotos(app, sampleNames);
   return user;

@@ -146,6 +146,8 @@ test('the wizard', async ({ page, phone }) => {
   await phone.waitForText('0 of 5 active');
   await phone.saveScreenshot('my-listings-draft');
   await phone.press('Continue draft');
+  await phone.waitForText('Start over');
+  await phone.saveScreenshot('post-restored-draft');
   await phone.press('Start over');
   await phone.saveScreenshot('post-discard-draft');
   await phone.press('Keep draft');

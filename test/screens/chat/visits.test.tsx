@@ -233,7 +233,7 @@ test('the owner sends the private address after confirming it and the recipient'
   await pressButton('Chat menu');
   await pressButton('Send the address');
   await screen.findByText('7 Rose Lane');
-  expect(screen.getByText(/^Ananya Rao will get the exact address/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Ananya Rao will get the exact address/)).toBeOnTheScreen();
   await pressButton('Send address');
 
   expect(await findMessage('Sent', 'The address is: 7 Rose Lane')).toBeOnTheScreen();

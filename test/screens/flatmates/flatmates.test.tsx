@@ -21,7 +21,8 @@ async function seedSeeker(name: string, overrides = {}, profileOverrides = {}) {
   return app.seedRequirement({ userId: user.id, ...overrides });
 }
 
-const openFlatmates = (viewerOverrides = {}) => app.launchAt(['Flatmates'], viewerOverrides);
+const openFlatmates = (viewerOverrides = {}) =>
+  app.launchAsNewUserAt(['Flatmates'], viewerOverrides);
 
 function getCardNames() {
   return screen

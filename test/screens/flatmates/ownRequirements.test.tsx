@@ -23,7 +23,9 @@ describe('Post Requirement', () => {
     const coordinates = { lat: whitefield.lat + 0.008, lng: whitefield.lng };
     app.device.locationService.requestPosition.mockResolvedValue({ coordinates });
     mockMapCamera();
-    const user = await app.launchAt(['Map'], { settings: { budgetMin: 6000, budgetMax: 9000 } });
+    const user = await app.launchAsNewUserAt(['Map'], {
+      settings: { budgetMin: 6000, budgetMax: 9000 },
+    });
     await openMap();
     await pressButton('Use my location');
     await screen.findByText('Whitefield');
@@ -97,7 +99,7 @@ describe('Post Requirement', () => {
   });
 
   test('opens offline before own requirements have loaded, and publishes after a reconnect', async () => {
-    await app.launchAt(['Flatmates'], { settings: { budgetMin: 6000, budgetMax: 9000 } });
+    await app.launchAsNewUserAt(['Flatmates'], { settings: { budgetMin: 6000, budgetMax: 9000 } });
     app.setOffline(true);
     await pressButton('Post a requirement');
     await fillRequiredFields();

@@ -23,13 +23,15 @@ describe('The requirement draft', () => {
   const waitForDraftRemoval = (user: { id: string }) =>
     waitFor(async () => expect(await readDraft(user)).toBeNull());
 
-  async function createDraft() {
+  async function createDraft(fillOtherFields = async () => {}) {
     const user = await openForm(app);
+    await fillOtherFields();
     await enterText('Note (optional)', NOTE);
     await app.waitForStoredText(user, 'requirementDraft', NOTE);
     return user;
   }
 
+  const createCompleteDraft = () => createDraft(fillRequiredFields);
   const restartAndOpenForm = () => app.restart(['PostRequirement']);
 
   test('restores incomplete and invalid input after a restart', async () => {
@@ -45,8 +47,7 @@ describe('The requirement draft', () => {
   });
 
   test('is removed by a publish', async () => {
-    const user = await createDraft();
-    await fillRequiredFields();
+    const user = await createCompleteDraft();
 
     await pressButton('Publish');
 
@@ -66,9 +67,8 @@ describe('The requirement draft', () => {
   });
 
   test('offers no Start over while it is being published', async () => {
-    await createDraft();
+    await createCompleteDraft();
     await restartAndOpenForm();
-    await fillRequiredFields();
     const startOverButton = await screen.findByRole('button', { name: 'Start over' });
     stallNetwork();
 

@@ -21,7 +21,7 @@ export async function openMyRequirements(app, requirementOverrides: object[] = [
 }
 
 export function openForm(app, routes = ['PostRequirement']) {
-  return app.launchAt(routes, {
+  return app.launchAsNewUserAt(routes, {
     lifestyleTags: ['veg'],
     settings: { budgetMin: 6000, budgetMax: 9000 },
   });

@@ -22,7 +22,9 @@ const pressCard = () => pressLink(new RegExp(`^${TITLE}`));
 
 async function openListing(overrides = {}) {
   const listing = await app.seedListing({ title: TITLE, ...overrides });
-  const user = await app.launchAt([{ name: 'ListingDetail', params: { listingId: listing.id } }]);
+  const user = await app.launchAsNewUserAt([
+    { name: 'ListingDetail', params: { listingId: listing.id } },
+  ]);
   await screen.findByText("What you'll pay");
   return { listing, user };
 }

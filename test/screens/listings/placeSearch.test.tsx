@@ -18,7 +18,7 @@ test.each([
 });
 
 test('a city search in Tamil asks for English letters', async () => {
-  await app.launchAt(['EditProfile']);
+  await app.launchAsNewUserAt(['EditProfile']);
   await pressButton('Where are you looking or renting out?');
 
   await enterText('Search cities', 'சென்னை');

@@ -21,7 +21,7 @@ async function requestLocation(result) {
 
 beforeEach(async () => {
   mockMapCamera();
-  await app.launchAt(['Map']);
+  await app.launchAsNewUserAt(['Map']);
   await openMap();
 });
 

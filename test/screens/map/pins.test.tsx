@@ -195,7 +195,7 @@ describe('a viewport with more than MAX_MAP_LISTINGS', () => {
   // The listings are in this project, where no trigger fires.
   const server = setUpTestServer();
 
-  test('says so', async () => {
+  test('shows the newest ones, and asks to zoom in for more', async () => {
     const { lat, lng } = app.city.koramangala;
     await Promise.all(
       Array.from({ length: MAX_MAP_LISTINGS + 1 }, () => seedListing(server, { lat, lng })),

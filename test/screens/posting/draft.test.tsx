@@ -6,12 +6,17 @@ import { dropNextResponse } from '../../support/dropNextResponse';
 import { enterText, openMeRow, pressButton } from '../../support/interactions';
 import { stallNetwork } from '../../support/network';
 import { setUpTestApp } from '../../support/testApp';
-import { fillWizard, launchCompleteWizard, publishDraft, waitForStep } from '../../support/wizard';
+import {
+  fillWizard,
+  launchPublishableDraft,
+  publishDraft,
+  waitForStep,
+} from '../../support/wizard';
 
 const app = setUpTestApp();
 
 test('closing the wizard during a publish says that it continues', async () => {
-  await launchCompleteWizard(app);
+  await launchPublishableDraft(app);
   jest.spyOn(app.device.photoService, 'uploadFile').mockReturnValue(new Promise(() => {}));
   await pressButton('Publish');
   await screen.findByLabelText('Uploading photo');
@@ -22,7 +27,7 @@ test('closing the wizard during a publish says that it continues', async () => {
 });
 
 test('a resumed draft whose date has passed can be published', async () => {
-  const user = await launchCompleteWizard(app);
+  const user = await launchPublishableDraft(app);
   await screen.findByText('Draft saved');
   await app.kill();
   const pastDraft = { values: { availableFrom: '2020-01-15' } };
@@ -45,7 +50,7 @@ test('opening and closing the wizard leaves no draft', async () => {
 });
 
 test('shows a failed save of the draft, and saves it on Try again', async () => {
-  await app.launchAt(['PostListing']);
+  await app.launchAsNewUserAt(['PostListing']);
   const flatOption = await screen.findByRole('radio', { name: 'Flat' });
 
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full'));
@@ -57,7 +62,7 @@ test('shows a failed save of the draft, and saves it on Try again', async () => 
 });
 
 test('a resumed draft offers no Start over while it is being published', async () => {
-  await launchCompleteWizard(app);
+  await launchPublishableDraft(app);
   await pressButton('Close');
   await pressButton('Continue draft');
   const startOverButton = await screen.findByRole('button', { name: 'Start over' });
@@ -69,7 +74,7 @@ test('a resumed draft offers no Start over while it is being published', async (
 });
 
 test('Start over asks, and then discards the draft and its photo files', async () => {
-  const user = await launchCompleteWizard(app);
+  const user = await launchPublishableDraft(app);
   await pressButton('Close');
   await pressButton('Continue draft');
 
@@ -93,7 +98,7 @@ test("sign-out removes the account's photo files", async () => {
 });
 
 test('a publish that is repeated after a lost reply leaves one listing with the later edit', async () => {
-  const user = await launchCompleteWizard(app);
+  const user = await launchPublishableDraft(app);
   dropNextResponse('publishListing');
   await pressButton('Publish');
   await screen.findByText(/^We couldn't reach Barsati/);

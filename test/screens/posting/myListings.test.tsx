@@ -5,7 +5,12 @@ import { seedUser } from '../../../dev/factories/documents';
 import { admin } from '../../support/admin';
 import { enterText, pressButton, pressRadio } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
-import { addPhotos, advanceToStep, launchCompleteWizard, publishDraft } from '../../support/wizard';
+import {
+  addPhotos,
+  advanceToStep,
+  launchPublishableDraft,
+  publishDraft,
+} from '../../support/wizard';
 
 const PAST_DATE = '2020-01-15';
 
@@ -109,7 +114,7 @@ test('Edit saves a listing whose date has passed, and leaves the draft alone', a
 });
 
 test('Edit saves a listing that was just published', async () => {
-  await launchCompleteWizard(app);
+  await launchPublishableDraft(app);
   await publishDraft();
 
   await pressButton('Edit');

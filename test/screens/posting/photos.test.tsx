@@ -11,14 +11,14 @@ import {
   addPhotos,
   fillWizard,
   getPhotoCount,
-  launchCompleteWizard,
+  launchPublishableDraft,
   publishDraft,
 } from '../../support/wizard';
 
 const app = setUpTestApp();
 
 test('publishes the photos in the chosen order, and then removes their local files', async () => {
-  const user = await launchCompleteWizard(app, ['bedroom-1', 'living-1', 'kitchen-1']);
+  const user = await launchPublishableDraft(app, ['bedroom-1', 'living-1', 'kitchen-1']);
   const { photoService } = app.device;
   const [bedroomKey, livingKey, kitchenKey] = photoService.listLocalKeys(user.id);
 
@@ -34,7 +34,7 @@ test('publishes the photos in the chosen order, and then removes their local fil
 });
 
 test('keeps 10 photos when the picker returns more', async () => {
-  await launchCompleteWizard(app);
+  await launchPublishableDraft(app);
   app.device.photoService.selectSamples(Array(MAX_LISTING_PHOTOS).fill('living-1'));
 
   await pressButton('Gallery');
@@ -45,7 +45,7 @@ test('keeps 10 photos when the picker returns more', async () => {
 });
 
 test('closing the wizard asks while a photo is still being compressed', async () => {
-  await launchCompleteWizard(app);
+  await launchPublishableDraft(app);
   jest.spyOn(app.device.photoService, 'importPhoto').mockReturnValue(new Promise(() => {}));
   await pressButton('Gallery');
   await screen.findByRole('button', { name: 'Publish', disabled: true });
@@ -61,7 +61,7 @@ test.each([
 ] as const)(
   'a denied $source links to Settings and leaves $otherLabel usable',
   async ({ source, deniedLabel, otherLabel }) => {
-    await launchCompleteWizard(app);
+    await launchPublishableDraft(app);
     app.device.photoService.denySource(source);
 
     await pressButton(deniedLabel);
@@ -95,7 +95,7 @@ describe('when Android kills the app behind the camera', () => {
   });
 
   test('a profile photo goes to the profile, although the wizard opens first', async () => {
-    await app.launchAt(['EditProfile']);
+    await app.launchAsNewUserAt(['EditProfile']);
     await pressButton('Add photo');
 
     await restartDuringPick('Take a photo');
@@ -108,7 +108,7 @@ describe('when Android kills the app behind the camera', () => {
 });
 
 test('a tap retries a failed upload, and Publish repeats it after the server has removed it', async () => {
-  const user = await launchCompleteWizard(app);
+  const user = await launchPublishableDraft(app);
   const [photoKey] = app.device.photoService.listLocalKeys(user.id);
   const uploadSpy = jest.spyOn(app.device.photoService, 'uploadFile');
   uploadSpy.mockRejectedValue(new Error('The connection was reset'));
@@ -125,7 +125,7 @@ test('a tap retries a failed upload, and Publish repeats it after the server has
 });
 
 test('adds a profile photo, removes it, and restores it with Undo', async () => {
-  await app.launchAt(['EditProfile']);
+  await app.launchAsNewUserAt(['EditProfile']);
   app.device.photoService.selectSamples(['study-1']);
 
   await pressButton('Add photo');
@@ -141,7 +141,7 @@ test('adds a profile photo, removes it, and restores it with Undo', async () => 
 });
 
 test('says why a profile photo was refused, and saves it on Try again', async () => {
-  await app.launchAt(['EditProfile']);
+  await app.launchAsNewUserAt(['EditProfile']);
   app.device.photoService.selectSamples(['study-1']);
   jest
     .spyOn(app.device.photoService, 'uploadFile')

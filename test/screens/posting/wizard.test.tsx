@@ -20,7 +20,7 @@ const app = setUpTestApp();
 const openTermsStep = () => launchWizardAtStep(app, 'terms');
 
 test('Next names each missing choice', async () => {
-  await app.launchAt(['PostListing']);
+  await app.launchAsNewUserAt(['PostListing']);
   await pressRadio('Flat');
 
   await pressButton('Next');
@@ -30,7 +30,7 @@ test('Next names each missing choice', async () => {
 });
 
 test('publishes the optional details, and an empty deposit as 0', async () => {
-  const user = await app.launchAt(['PostListing']);
+  const user = await app.launchAsNewUserAt(['PostListing']);
   await pressButton('More details (optional)');
   for (const label of ['Shared', '3', 'I live here', '2 BHK', 'Attached']) await pressRadio(label);
   await completeBasicsStep({ occupancy: 'Shared' });
@@ -65,7 +65,7 @@ test('publishes the optional details, and an empty deposit as 0', async () => {
 });
 
 test('a dropped pin suggests the nearest locality and clears the missing-pin error', async () => {
-  await app.launchAt(['PostListing']);
+  await app.launchAsNewUserAt(['PostListing']);
   await completeBasicsStep();
   await pressButton('Next');
   await screen.findByText('Set the pin on the map');
@@ -85,7 +85,7 @@ test('a dropped pin suggests the nearest locality and clears the missing-pin err
 test('the iOS back swipe is disabled only while the pin picker is open', async () => {
   const isBackSwipeEnabled = () =>
     screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled;
-  await app.launchAt(['PostListing']);
+  await app.launchAsNewUserAt(['PostListing']);
   await completeBasicsStep();
 
   await pressButton('Drop a pin on the map');
@@ -124,14 +124,14 @@ test('step 3 compares the typed rent with similar listings nearby', async () => 
   );
   await openTermsStep();
 
-  await enterText('Rent per month', '12k');
+  await enterText('Rent per month', '13k');
 
-  expect(await screen.findByText('₹2,000 above the median')).toBeOnTheScreen();
+  expect(await screen.findByText('₹3,000 above the median')).toBeOnTheScreen();
   expect(screen.getByText('Based on 8 similar places within 3 km')).toBeOnTheScreen();
 });
 
 test('a card says "No extra charges" when the poster chose that', async () => {
-  await app.launchAt(['Listings', 'PostListing']);
+  await app.launchAsNewUserAt(['Listings', 'PostListing']);
   await completeBasicsStep();
   await completeLocationStep();
   await pressCheckbox('No extra charges');

@@ -24,7 +24,7 @@ const waitForRegistration = (user) => waitForSettings(user, { pushToken: getPush
 
 async function launchWithPermission() {
   getPushState().permission = 'granted';
-  const user = await app.launchAt(['Me']);
+  const user = await app.launchAsNewUserAt(['Me']);
   await waitForRegistration(user);
   return user;
 }
@@ -138,7 +138,7 @@ describe('Notification settings', () => {
   });
 
   test('asks for the permission and registers', async () => {
-    const user = await app.launchAt(['NotificationSettings']);
+    const user = await app.launchAsNewUserAt(['NotificationSettings']);
 
     await pressButton('Turn on notifications');
 
@@ -148,7 +148,7 @@ describe('Notification settings', () => {
 
   test('links to the system settings, and checks the permission again on return', async () => {
     getPushState().permission = 'denied';
-    const user = await app.launchAt(['NotificationSettings']);
+    const user = await app.launchAsNewUserAt(['NotificationSettings']);
 
     await pressButton('Open phone settings');
     app.setForeground(false);

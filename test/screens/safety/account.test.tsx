@@ -98,7 +98,11 @@ describe('blocking', () => {
   });
 
   test('Unblock returns the listings to search', async () => {
-    await openBlockedUsers((await seedOwner()).id);
+    const [user, owner] = await Promise.all([seedUser(admin), seedOwner()]);
+    await seedBlock(admin, { blockerId: user.id, blockedId: owner.id });
+    await app.launch(user);
+    await screen.findByText(NO_RESULTS);
+    await openMeRow('Blocked users');
 
     await pressButton('Unblock Meera Nair');
 

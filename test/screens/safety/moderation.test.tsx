@@ -35,7 +35,7 @@ async function seedReportedListing(reportCount: number, overrides = {}) {
 }
 
 async function openModeration() {
-  await app.launchAt(['Me'], { isModerator: true });
+  await app.launchAsNewUserAt(['Me'], { isModerator: true });
   await pressButton('Moderation');
 }
 

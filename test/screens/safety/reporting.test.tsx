@@ -17,7 +17,7 @@ async function seedOwnedListing(overrides = {}) {
 
 async function openListing(description = 'Close to the metro.') {
   const listing = await seedOwnedListing({ description });
-  await app.launchAt([{ name: 'ListingDetail', params: { listingId: listing.id } }]);
+  await app.launchAsNewUserAt([{ name: 'ListingDetail', params: { listingId: listing.id } }]);
   await screen.findByText(description);
   return listing;
 }
