@@ -20,6 +20,7 @@ import { useOwnProfile, useSettings } from './session';
 import { useAppSelector } from './store';
 
 export {
+  useGetEditableRequirementQuery,
   useGetOwnRequirementsQuery,
   usePublishRequirementMutation,
   useSetRequirementStatusMutation,

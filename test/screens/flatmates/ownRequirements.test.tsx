@@ -1,6 +1,8 @@
-import { DAY_MS, getCalendarDate, snapToGrid } from '@barsati/domain';
+import { DAY_MS, getCalendarDate, getRequirementPath, snapToGrid } from '@barsati/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
+import { admin } from '../../support/admin';
 import { dropNextResponse } from '../../support/dropNextResponse';
 import { enterText, openTab, pressButton, pressLink, pressRadio } from '../../support/interactions';
 import { setUpTestApp } from '../../support/testApp';
@@ -174,6 +176,19 @@ describe('My Requirements', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('₹8,000 – ₹18,000')).toBeOnTheScreen();
+  });
+
+  test('Edit starts from a change that another phone made after the list loaded', async () => {
+    const id = randomUUID();
+    await openMyRequirements(app, [{ id }]);
+    await screen.findByText('1 of 3 active');
+    await admin.firestore.doc(getRequirementPath(id)).update({ note: 'From another phone' });
+
+    await pressButton('Edit');
+
+    expect(await screen.findByLabelText('Note (optional)')).toHaveDisplayValue(
+      'From another phone',
+    );
   });
 
   test('Edit does not add a locality that is stored at the same grid point', async () => {

@@ -39,6 +39,13 @@ const requirementsApi = baseApi.injectEndpoints({
       ),
       providesTags: ['Requirements'],
     }),
+    getEditableRequirement: build.query<Requirement | null, string>({
+      queryFn: createQueryFn(({ backend }, requirementId) =>
+        backend.requirements.fetchRequirement(requirementId),
+      ),
+      // A form reads its default values once, so a cached copy would undo a later edit.
+      keepUnusedDataFor: 0,
+    }),
     getOwnRequirements: build.query<Requirement[], void>({
       queryFn: createQueryFn(({ backend, getUserId }) =>
         backend.requirements.fetchOwnRequirements(getUserId()),
@@ -110,6 +117,7 @@ export const requirementEndpoints = requirementsApi.endpoints;
 export const {
   useSearchRequirementsInfiniteQuery,
   useGetRequirementQuery,
+  useGetEditableRequirementQuery,
   useGetOwnRequirementsQuery,
   usePublishRequirementMutation,
   useUpdateRequirementMutation,

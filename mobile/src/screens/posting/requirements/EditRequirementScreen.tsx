@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 
 import { LoadingState } from '../../../components/states/LoadingState';
 import { Button, EmptyState, Screen, ScreenHeader, useToast } from '../../../components/ui';
-import { useRequirementDetail, useUpdateRequirementMutation } from '../../../hooks/requirements';
+import {
+  useGetEditableRequirementQuery,
+  useUpdateRequirementMutation,
+} from '../../../hooks/requirements';
 import type { ScreenProps } from '../../../navigation/routes';
 import { RequirementForm } from './RequirementForm';
 import { RequirementFormSkeleton } from './RequirementFormSkeleton';
@@ -14,7 +17,7 @@ export function EditRequirementScreen({
 }: ScreenProps<'EditRequirement'>): ReactElement {
   const { requirementId } = route.params;
   const showToast = useToast();
-  const detail = useRequirementDetail(requirementId);
+  const query = useGetEditableRequirementQuery(requirementId);
   const [updateRequirement, mutation] = useUpdateRequirementMutation();
 
   function handleSaved(): void {
@@ -23,11 +26,11 @@ export function EditRequirementScreen({
   }
 
   const header = <ScreenHeader title="Edit Requirement" />;
-  if (detail.requirement) {
+  if (query.data) {
     return (
       <RequirementForm
         header={header}
-        defaultValues={requirementInputSchema.parse(detail.requirement)}
+        defaultValues={requirementInputSchema.parse(query.data)}
         submitLabel="Save"
         mutation={mutation}
         onSubmit={(requirement) => updateRequirement({ requirementId, requirement })}
@@ -37,8 +40,8 @@ export function EditRequirementScreen({
   }
   return (
     <Screen background="surface" header={header} isScrollable>
-      {detail.requirement === undefined ? (
-        <LoadingState query={detail}>
+      {query.data === undefined ? (
+        <LoadingState query={query}>
           <RequirementFormSkeleton />
         </LoadingState>
       ) : (
