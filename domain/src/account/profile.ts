@@ -20,7 +20,7 @@ export const profileInputSchema = optionalBudgetSchema.safeExtend({
     `Name must have at least ${MIN_NAME_LENGTH} characters`,
   ),
   gender: z.enum(GENDERS).nullable(),
-  occupation: z.enum(OCCUPATIONS, 'Choose what you do'),
+  occupation: z.enum(OCCUPATIONS).nullish().pipe(z.enum(OCCUPATIONS, 'Choose what you do')),
   city: cityNameSchema,
   bio: createTextSchema('Bio', MAX_BIO_LENGTH),
   lifestyleTags: lifestyleTagsSchema,

@@ -14,11 +14,16 @@ import type { FirebaseClients } from './clients';
 import { fetchDocument, watchDocument, type Subscription } from './reads';
 import { applyTimeout } from './timeout';
 
+export interface ProfileUpdate extends ProfileInput {
+  /** An unedited budget is not written, because the stored one may not have loaded yet. */
+  isBudgetEdited: boolean;
+}
+
 export interface ProfilesApi {
   fetchProfile: (userId: string) => Promise<Profile | null>;
   watchProfile: (userId: string) => Subscription<Profile | null>;
   watchSettings: (userId: string) => Subscription<Settings | null>;
-  saveProfile: (userId: string, input: ProfileInput) => Promise<void>;
+  saveProfile: (userId: string, update: ProfileUpdate) => Promise<void>;
   setNotificationToggle: (
     userId: string,
     toggle: NotificationToggle,
@@ -34,13 +39,13 @@ export function createProfilesApi({ firestore }: FirebaseClients): ProfilesApi {
       watchDocument(doc(firestore, getSettingsPath(userId)), settingsSchema, {
         isOptimistic: true,
       }),
-    saveProfile: (userId, { budgetMin, budgetMax, ...publicFields }) =>
-      applyTimeout(
-        writeBatch(firestore)
-          .update(doc(firestore, getProfilePath(userId)), publicFields)
-          .update(doc(firestore, getSettingsPath(userId)), { budgetMin, budgetMax })
-          .commit(),
-      ),
+    saveProfile(userId, { isBudgetEdited, budgetMin, budgetMax, ...publicFields }) {
+      const batch = writeBatch(firestore);
+      batch.update(doc(firestore, getProfilePath(userId)), publicFields);
+      if (isBudgetEdited)
+        batch.update(doc(firestore, getSettingsPath(userId)), { budgetMin, budgetMax });
+      return applyTimeout(batch.commit());
+    },
     setNotificationToggle: (userId, toggle, isEnabled) =>
       applyTimeout(updateDoc(doc(firestore, getSettingsPath(userId)), { [toggle]: isEnabled })),
   };

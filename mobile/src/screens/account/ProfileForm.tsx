@@ -1,10 +1,4 @@
-import {
-  GENDERS,
-  MAX_BIO_LENGTH,
-  OCCUPATIONS,
-  profileInputSchema,
-  type ProfileInput,
-} from '@barsati/domain';
+import { GENDERS, MAX_BIO_LENGTH, OCCUPATIONS, profileInputSchema } from '@barsati/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -19,7 +13,6 @@ import { useIsOffline } from '../../hooks/device';
 import { useFieldProps } from '../../hooks/forms';
 import { useSaveProfileMutation } from '../../hooks/profiles';
 import { useSaveSuccess } from '../../hooks/saveSuccess';
-import { useSearchActions } from '../../hooks/searchCriteria';
 import { useOwnProfile, useSettings } from '../../hooks/session';
 import { buildOptions, GENDER_LABELS, OCCUPATION_LABELS } from '../../text/labels';
 import { CityField } from './CityField';
@@ -37,15 +30,13 @@ export function ProfileForm({ header, onSaved }: ProfileFormProps): ReactElement
   const { name, gender, occupation, city, bio, lifestyleTags } = useOwnProfile();
   const { budgetMin, budgetMax } = useSettings();
   const isOffline = useIsOffline();
-  const { setCenter } = useSearchActions();
   const [saveProfile, { isLoading, isSuccess, error }] = useSaveProfileMutation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(profileInputSchema),
     mode: 'onTouched',
-    // Save writes every field, so an unedited field follows the stored value, which can arrive late.
+    // An unedited field follows the stored value, which can arrive after the form has opened.
     resetOptions: {
       keepDirtyValues: true,
-      keepDirty: true,
       keepErrors: true,
       keepTouched: true,
       keepIsSubmitted: true,
@@ -53,7 +44,7 @@ export function ProfileForm({ header, onSaved }: ProfileFormProps): ReactElement
     values: {
       name,
       gender,
-      occupation: occupation ?? undefined,
+      occupation,
       city,
       bio,
       lifestyleTags,
@@ -66,14 +57,10 @@ export function ProfileForm({ header, onSaved }: ProfileFormProps): ReactElement
   const occupationField = useFieldProps(control, 'occupation');
   const genderField = useFieldProps(control, 'gender');
   const tagsField = useFieldProps(control, 'lifestyleTags');
+  const { dirtyFields } = formState;
+  const isBudgetEdited = Boolean(dirtyFields.budgetMin || dirtyFields.budgetMax);
 
   useSaveSuccess(isSuccess, () => onSaved?.());
-
-  async function submitProfile(input: ProfileInput): Promise<void> {
-    const result = await saveProfile(input);
-    if (result.error) return;
-    if (input.city !== city) setCenter(null);
-  }
 
   const footer = (
     <>
@@ -86,7 +73,7 @@ export function ProfileForm({ header, onSaved }: ProfileFormProps): ReactElement
         label="Save"
         isBusy={isLoading}
         isDisabled={isOffline}
-        onPress={handleSubmit(submitProfile)}
+        onPress={handleSubmit((input) => saveProfile({ ...input, isBudgetEdited }))}
       />
     </>
   );

@@ -1,5 +1,6 @@
-import type { NotificationToggle, Profile, ProfileInput } from '@barsati/domain';
+import type { NotificationToggle, Profile } from '@barsati/domain';
 
+import type { ProfileUpdate } from '../../api/profiles';
 import { baseApi, createQueryFn } from './baseApi';
 
 export const { useGetProfileQuery, useSaveProfileMutation, useSetNotificationToggleMutation } =
@@ -9,9 +10,9 @@ export const { useGetProfileQuery, useSaveProfileMutation, useSetNotificationTog
         queryFn: createQueryFn(({ backend }, userId) => backend.profiles.fetchProfile(userId)),
         providesTags: ['Profiles'],
       }),
-      saveProfile: build.mutation<void, ProfileInput>({
-        queryFn: createQueryFn(({ backend, getUserId }, input) =>
-          backend.profiles.saveProfile(getUserId(), input),
+      saveProfile: build.mutation<void, ProfileUpdate>({
+        queryFn: createQueryFn(({ backend, getUserId }, update) =>
+          backend.profiles.saveProfile(getUserId(), update),
         ),
         invalidatesTags: ['Profiles'],
       }),

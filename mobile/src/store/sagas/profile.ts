@@ -5,8 +5,9 @@ import {
   type Profile,
   type Settings,
 } from '@barsati/domain';
-import { all, put, type SagaGenerator } from 'typed-redux-saga';
+import { all, put, select, type SagaGenerator } from 'typed-redux-saga';
 
+import { centerChanged } from '../slices/search';
 import {
   profileReceived,
   selectProfile,
@@ -34,8 +35,14 @@ const storedSettings: StoredState<Settings> = {
 
 /** Deleting the account, on this phone or on another, ends the session. */
 function* handleProfile(profile: Profile | null): SagaGenerator<void> {
-  const isDeleted = profile === null || profile.deletedAt !== null;
-  yield* put(isDeleted ? signOutRequested() : profileReceived(profile));
+  if (profile === null || profile.deletedAt !== null) {
+    yield* put(signOutRequested());
+    return;
+  }
+  const previousProfile = yield* select(selectProfile);
+  yield* put(profileReceived(profile));
+  if (previousProfile !== null && previousProfile.city !== profile.city)
+    yield* put(centerChanged(null));
 }
 
 export const profileFeature: AccountFeature = {
