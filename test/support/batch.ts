@@ -1,7 +1,7 @@
-// React captures a stack for each element, and the Admin SDK for each request. To see the stack of a
-// failure, run its file alone.
+// React captures a stack for each element, and the Admin SDK for each request. STACK_TRACE_LIMIT
+// restores the stacks of failures.
 beforeAll(() => {
-  Error.stackTraceLimit = 0;
+  Error.stackTraceLimit = Number(process.env.STACK_TRACE_LIMIT ?? 0);
 });
 
 // Declares the tests of each file that jest.batched.config.js assigns to this batch.
