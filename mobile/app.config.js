@@ -11,7 +11,7 @@ const getAssetPath = (fileName) => join(__dirname, 'assets', fileName);
 module.exports = {
   name: 'Barsati',
   slug: 'barsati',
-  version: '1.2.0',
+  version: '1.2.1',
   scheme: 'barsati',
   platforms: ['android', 'ios'],
   orientation: 'portrait',
