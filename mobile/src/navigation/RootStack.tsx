@@ -70,11 +70,20 @@ export function RootStack({ stage, isModerator }: RootStackProps): ReactElement 
           />
           <Stack.Screen name="Saved" component={SavedScreen} />
           <Stack.Screen name="PostListing" component={PostListingScreen} />
-          <Stack.Screen name="EditListing" component={EditListingScreen} />
+          {/* Without `getId`, `navigate` would give an open form the id of another post. */}
+          <Stack.Screen
+            name="EditListing"
+            component={EditListingScreen}
+            getId={({ params }) => params.listingId}
+          />
           <Stack.Screen name="MyListings" component={MyListingsScreen} />
           <Stack.Screen name="RequirementDetail" component={RequirementDetailScreen} />
           <Stack.Screen name="PostRequirement" component={PostRequirementScreen} />
-          <Stack.Screen name="EditRequirement" component={EditRequirementScreen} />
+          <Stack.Screen
+            name="EditRequirement"
+            component={EditRequirementScreen}
+            getId={({ params }) => params.requirementId}
+          />
           <Stack.Screen name="MyRequirements" component={MyRequirementsScreen} />
           <Stack.Screen name="NearbySeekers" component={NearbySeekersScreen} />
           <Stack.Screen name="ChatThread" component={ChatThreadScreen} />

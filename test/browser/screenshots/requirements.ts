@@ -107,6 +107,7 @@ test('My Requirements', async ({ phone }) => {
   await phone.saveScreenshot('public-profile-own');
   await phone.press('Go back');
   await phone.press('Edit');
+  await phone.waitForText('Note (optional)');
   await phone.saveScreenshot('edit-requirement');
   await phone.press('Go back');
   await phone.press('Close requirement');

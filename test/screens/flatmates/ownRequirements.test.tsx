@@ -1,5 +1,5 @@
 import { DAY_MS, getCalendarDate, getRequirementPath, snapToGrid } from '@barsati/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { admin } from '../../support/admin';
@@ -189,6 +189,24 @@ describe('My Requirements', () => {
     expect(await screen.findByLabelText('Note (optional)')).toHaveDisplayValue(
       'From another phone',
     );
+  });
+
+  test("a toast's Edit opens its own requirement over another one's form", async () => {
+    const pastDate = getCalendarDate(Date.now() - 60 * DAY_MS);
+    await openMyRequirements(app, [
+      { note: 'Active note' },
+      { note: 'Closed note', status: 'closed', moveInDate: pastDate, createdAt: 1 },
+    ]);
+    await pressButton('Reopen requirement');
+    await waitFor(() => expect(screen.getAllByLabelText('Edit').length).toBe(3));
+    const [activeCardButton, , toastButton] = screen.getAllByLabelText('Edit');
+
+    fireEvent.press(activeCardButton);
+    fireEvent.press(toastButton);
+
+    await screen.findByDisplayValue('Closed note');
+    await pressButton('Go back');
+    expect(await screen.findByDisplayValue('Active note')).toBeOnTheScreen();
   });
 
   test('Edit does not add a locality that is stored at the same grid point', async () => {
