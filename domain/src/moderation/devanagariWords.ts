@@ -132,7 +132,7 @@ const ROMANIZED_WORDS = new Map(
 );
 /** Ends the word, so that a verb's stem does not match the start of another word. */
 const VERB_ENDING =
-  '(?:ो|ओ|े|ए|ये|िए|िये|इए|इये|ना|ने|के)?(?:\u0901|\u0902)?(?:गा|गी|गे)?(?![\u0900-\u0963])';
+  '(?:ो|ओ|े|ए|ये|(?:िए|िये|इए|इये)(?:गा)?|ना|ने|के)?(?:\u0901|\u0902)?(?![\u0900-\u0963])';
 const CONTEXTUAL_WORDS: [pattern: RegExp, romanizedWord: string][] = [
   // Elsewhere it means "at".
   [new RegExp(`(?<=^| )पे(?= (?:कर|कीज)${VERB_ENDING})`, 'g'), 'pay'],
